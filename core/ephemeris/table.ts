@@ -1,0 +1,111 @@
+/** Reads the ephemeris table in place: nothing is unpacked, so opening it costs no time. */
+import {
+  decodeHeader,
+  HEADER_NUMBERS,
+  layOutRecord,
+  SERIES,
+  type SeriesHeader,
+  type SeriesName,
+} from './tableFormat';
+
+/** A series' three components and their rates per day. */
+export interface Motion {
+  x: number;
+  y: number;
+  z: number;
+  vx: number;
+  vy: number;
+  vz: number;
+}
+
+export interface Series {
+  covers(jdTt: number): boolean;
+  at(jdTt: number): Motion;
+}
+
+export type Table = Record<SeriesName, Series>;
+
+/** A component's value and its slope against the segment's own time, which runs from −1 to 1. */
+interface Reading {
+  value: number;
+  slope: number;
+}
+
+type ComponentReader = (recordByte: number, time: number) => Reading;
+
+/** Clenshaw's recurrence and its derivative. Each call overwrites the reading of the last. */
+function componentReader(buffer: ArrayBuffer, header: SeriesHeader, index: number): ComponentReader {
+  const words = new Int32Array(buffer);
+  const shorts = new Int16Array(buffer);
+  const bytes = new Int8Array(buffer);
+  const { quantum, count32, count16, count8 } = header.components[index];
+  const { start32, start16, start8 } = layOutRecord(header.components).starts[index];
+  const reading: Reading = { value: NaN, slope: NaN };
+
+  return (recordByte, time) => {
+    const firstShort = count32 | 0;
+    const firstByte = (count32 + count16) | 0;
+    const wordBase = ((recordByte >> 2) + start32) | 0;
+    const shortBase = ((recordByte >> 1) + start16 - firstShort) | 0;
+    const byteBase = (recordByte + start8 - firstByte) | 0;
+    const twice = 2 * time;
+    let value = 0;
+    let priorValue = 0;
+    let slope = 0;
+    let priorSlope = 0;
+    for (let k = (firstByte + count8 - 1) | 0; k >= 0; k--) {
+      const coefficient =
+        k >= firstByte ? bytes[byteBase + k] : k >= firstShort ? shorts[shortBase + k] : words[wordBase + k];
+      const nextSlope = 2 * value + twice * slope - priorSlope;
+      const nextValue = coefficient + twice * value - priorValue;
+      priorSlope = slope;
+      slope = nextSlope;
+      priorValue = value;
+      value = nextValue;
+    }
+    reading.value = (value - time * priorValue) * quantum;
+    reading.slope = (slope - priorValue - time * priorSlope) * quantum;
+    return reading;
+  };
+}
+
+function openSeries(buffer: ArrayBuffer, name: SeriesName, header: SeriesHeader): Series {
+  const { startJdTt, segmentDays, segmentCount, byteOffset, recordBytes } = header;
+  if (!(byteOffset + segmentCount * recordBytes <= buffer.byteLength)) {
+    throw new Error('The ephemeris table is incomplete.');
+  }
+  const [readX, readY, readZ] = [0, 1, 2].map((index) => componentReader(buffer, header, index));
+  const endJdTt = startJdTt + segmentCount * segmentDays;
+  const perDay = 2 / segmentDays;
+  const covers = (jdTt: number): boolean => jdTt >= startJdTt && jdTt < endJdTt;
+
+  return {
+    covers,
+    at(jdTt) {
+      if (!covers(jdTt)) throw new RangeError(`The ephemeris has no ${name} at Julian day ${jdTt}.`);
+      const segments = (jdTt - startJdTt) / segmentDays;
+      const segment = segments | 0;
+      const time = 2 * (segments - segment) - 1;
+      const recordByte = (byteOffset + segment * recordBytes) | 0;
+      const x = readX(recordByte, time);
+      const y = readY(recordByte, time);
+      const z = readZ(recordByte, time);
+      return {
+        x: x.value,
+        y: y.value,
+        z: z.value,
+        vx: x.slope * perDay,
+        vy: y.slope * perDay,
+        vz: z.slope * perDay,
+      };
+    },
+  };
+}
+
+export function openTable(buffer: ArrayBuffer): Table {
+  const entries = SERIES.map((name, index) => {
+    const numbers = new Float64Array(buffer, index * HEADER_NUMBERS * 8, HEADER_NUMBERS);
+    return [name, openSeries(buffer, name, decodeHeader(Array.from(numbers)))];
+  });
+  return Object.fromEntries(entries) as Table;
+}
