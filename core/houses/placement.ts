@@ -1,0 +1,42 @@
+/** Which house a longitude is in. Inside the polar circles cusps can run backwards, or out of order. */
+import { normalizeDeg, signedArcDeg } from '@/core/math/angles';
+
+/** A point that rounding has left this far short of a cusp is on it. */
+const ON_CUSP_DEG = 1e-9;
+
+/** A stretch of the zodiac, always measured forward from its start. */
+export interface Arc {
+  startDeg: number;
+  widthDeg: number;
+}
+
+/** 1 where the houses follow the order of the signs, −1 where they run against it. */
+export function houseDirection(cusps: readonly number[]): 1 | -1 {
+  return signedArcDeg(cusps[0], cusps[3]) >= 0 ? 1 : -1;
+}
+
+/** The house, 1 to 12, of the last cusp passed. */
+export function houseOf(longitude: number, cusps: readonly number[]): number {
+  const direction = houseDirection(cusps);
+  let house = 1;
+  let leastDeg = Infinity;
+  for (let index = 0; index < 12; index++) {
+    let pastDeg = direction * (longitude - cusps[index]) + ON_CUSP_DEG;
+    if (pastDeg < 0) pastDeg += 360;
+    if (pastDeg < leastDeg) {
+      leastDeg = pastDeg;
+      house = index + 1;
+    }
+  }
+  return house;
+}
+
+/** The longitudes that `houseOf` gives to a house. */
+export function houseArc(house: number, cusps: readonly number[]): Arc {
+  const direction = houseDirection(cusps);
+  const cusp = cusps[house - 1];
+  const widthDeg = Math.min(
+    ...cusps.map((other, index) => (index === house - 1 ? 360 : normalizeDeg(direction * (other - cusp)))),
+  );
+  return { startDeg: direction === 1 ? cusp : normalizeDeg(cusp - widthDeg), widthDeg };
+}
