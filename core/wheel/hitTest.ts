@@ -1,0 +1,40 @@
+/** What a tap on the wheel means. Taps on SVG shapes are unreliable on phones, so one overlay takes them all. */
+import type { Aspect } from '@/core/aspects/aspects';
+import { signOf } from '@/core/chart/zodiac';
+import { sortedBy } from '@/core/collections';
+import { houseOf } from '@/core/houses/placement';
+import { normalizeDeg } from '@/core/math/angles';
+
+import { angleOf, distanceToSegment } from './geometry';
+import { aspectEnds, type Scene, type WheelLayout } from './layout';
+import type { Point } from './marks';
+import { selectAspect, type Selection, selectPoint } from './selection';
+
+/** Half of a 44 pt target. */
+const REACH = 22;
+
+function nearestWithinReach<Item>(items: Item[], distanceTo: (item: Item) => number): Item | undefined {
+  return sortedBy(
+    items.filter((item) => distanceTo(item) <= REACH),
+    distanceTo,
+  )[0];
+}
+
+export function hitTest(point: Point, layout: WheelLayout, scene: Scene, drawn: Aspect[]): Selection | null {
+  const { metrics, houses, labels, originDeg } = layout;
+  const radius = Math.hypot(point.x, point.y);
+  const longitude = normalizeDeg(angleOf(point) + originDeg);
+  if (radius > metrics.rim.outer) return null;
+  if (radius > metrics.zodiac.inner) return { kind: 'sign', sign: signOf(longitude) };
+  if (radius < metrics.numbers.inner) {
+    const aspect = nearestWithinReach(drawn, (one) =>
+      distanceToSegment(point, ...aspectEnds(one, scene, layout)),
+    );
+    return aspect ? selectAspect(aspect) : null;
+  }
+  const label = nearestWithinReach(radius > metrics.numbers.outer ? labels : [], ({ marks }) =>
+    distanceToSegment(point, marks[0], marks[marks.length - 1]),
+  );
+  if (label) return selectPoint(label.ring, label.body);
+  return houses && { kind: 'house', house: houseOf(longitude, houses.cusps) };
+}
