@@ -61,13 +61,11 @@ export function readingsOf(query: string): Reading[] {
   return [
     { name: parts.join(' '), qualifiers: [], marked: false },
     // A name may have a comma or a bracket of its own.
-    ...rest
-      .slice(0, 2)
-      .map((_, index) => ({
-        name: parts.slice(0, index + 1).join(' '),
-        qualifiers: rest.slice(index),
-        marked: true,
-      })),
+    ...rest.slice(0, 2).map((_, index) => ({
+      name: parts.slice(0, index + 1).join(' '),
+      qualifiers: rest.slice(index),
+      marked: true,
+    })),
     ...divisions,
   ];
 }

@@ -20,7 +20,8 @@ function spells(terms: string, words: string[], unfinished: boolean): boolean {
 
 function named(regions: Region[], qualifier: string, unfinished: boolean): Region[] {
   const words = qualifier.split(' ');
-  const begun = regions.filter(({ terms }) => spells(terms, words, unfinished));
+  const opening = `|${words[0]}`;
+  const begun = regions.filter(({ terms }) => terms.includes(opening) && spells(terms, words, unfinished));
   const exact = begun.filter(({ terms }) => spells(terms, words, false));
   // Two letters that are a code mean that code: MI is Michigan, not the start of Missouri.
   return qualifier.length <= 2 && exact.length > 0 ? exact : begun;
@@ -31,13 +32,20 @@ export interface Narrowed {
   loose: boolean;
 }
 
-/** Narrows from the last qualifier to the first, setting aside any that fits nothing left, such as a county. */
-export function narrow(regions: Region[], qualifiers: string[], unfinished: boolean): Narrowed {
-  return qualifiers.reduceRight<Narrowed>(
-    (sofar, qualifier) => {
-      const fitting = named(sofar.regions, qualifier, unfinished);
-      return fitting.length > 0 ? { ...sofar, regions: fitting } : { ...sofar, loose: true };
-    },
-    { regions, loose: false },
-  );
+/**
+ * Gives a function that narrows from the last qualifier to the first, setting aside any that fits nothing
+ * left, such as a county. It remembers its answers, since an import names the same countries again and again.
+ */
+export function narrowing(regions: Region[], unfinished: boolean): (qualifiers: string[]) => Narrowed {
+  const known = new Map<string, Narrowed>([['', { regions, loose: false }]]);
+  return function narrow(qualifiers) {
+    let narrowed = known.get(qualifiers.join());
+    if (!narrowed) {
+      const wider = narrow(qualifiers.slice(1));
+      const fitting = named(wider.regions, qualifiers[0], unfinished);
+      narrowed = fitting.length > 0 ? { ...wider, regions: fitting } : { ...wider, loose: true };
+      known.set(qualifiers.join(), narrowed);
+    }
+    return narrowed;
+  };
 }

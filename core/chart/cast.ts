@@ -1,14 +1,22 @@
 /** Casts a chart: an instant and a place become positions and houses. */
 import { type Ayanamsa, ayanamsaDeg, PRECESSION_DEG_PER_DAY } from '@/core/ephemeris/ayanamsa';
-import { type Ephemeris, hasChiron, type Sky, type SkyPosition } from '@/core/ephemeris/ephemeris';
+import { type Ephemeris, type EphemerisBody, hasChiron, type Sky } from '@/core/ephemeris/ephemeris';
 import { greenwichSiderealDeg, type Orientation } from '@/core/ephemeris/orientation';
+import type { SkyPosition } from '@/core/ephemeris/position';
 import { computeHouses, type HouseSystem } from '@/core/houses/houses';
 import { type LocalSphere, localSphere } from '@/core/houses/sphere';
 import { normalizeDeg } from '@/core/math/angles';
 import type { Coordinates } from '@/core/math/globe';
 import type { Instant } from '@/core/time/instant';
 
-import { type ComputedChart, placeInChart, type Position } from './computedChart';
+import {
+  blankPosition,
+  type ChartFrame,
+  completed,
+  type ComputedChart,
+  placeInChart,
+  type Position,
+} from './computedChart';
 import { localPoint } from './localPoints';
 import { isLocalPoint, type PointId } from './points';
 
@@ -20,19 +28,16 @@ export interface CastOptions {
 }
 
 /** Takes the ayanamsa off a tropical longitude, and its rate off the speed. */
-export function toSidereal(tropical: SkyPosition, shiftDeg: number, orientation: Orientation): SkyPosition {
-  return {
-    longitude: normalizeDeg(tropical.longitude - shiftDeg),
-    latitude: tropical.latitude,
-    declination: tropical.declination,
-    speed: tropical.speed - PRECESSION_DEG_PER_DAY - orientation.nutationDegPerDay,
-  };
+export function makeSidereal(position: SkyPosition, shiftDeg: number, orientation: Orientation): void {
+  position.longitude = normalizeDeg(position.longitude - shiftDeg);
+  position.speed -= PRECESSION_DEG_PER_DAY + orientation.nutationDegPerDay;
 }
 
-/** Opposite the true node where that is shown, otherwise opposite the mean one. */
-function southNode(sky: Sky, points: readonly PointId[]): SkyPosition {
-  const north = sky.position(points.includes('trueNode') ? 'trueNode' : 'meanNode');
-  return { ...north, longitude: north.longitude + 180, declination: -north.declination };
+function castBody(body: EphemerisBody, sky: Sky, frame: ChartFrame): Position {
+  const position = blankPosition(body);
+  sky.position(body, position);
+  if (frame.ayanamsa) makeSidereal(position, frame.ayanamsaDeg, sky.orientation);
+  return completed(position, frame);
 }
 
 function castPoint(
@@ -42,10 +47,10 @@ function castPoint(
   points: readonly PointId[],
 ): Position | null {
   if (isLocalPoint(point)) return localPoint(point, sky, chart);
-  if (point === 'chiron' && chart.chironOmitted) return null;
-  const tropical = point === 'southNode' ? southNode(sky, points) : sky.position(point);
-  const inZodiac = chart.ayanamsa ? toSidereal(tropical, chart.ayanamsaDeg, sky.orientation) : tropical;
-  return placeInChart(chart, point, inZodiac, tropical.declination);
+  if (point !== 'southNode')
+    return point === 'chiron' && chart.chironOmitted ? null : castBody(point, sky, chart);
+  const north = castBody(points.includes('trueNode') ? 'trueNode' : 'meanNode', sky, chart);
+  return placeInChart(chart, point, { ...north, longitude: north.longitude + 180 });
 }
 
 /** Casts the bodies of one sky into the houses of a sphere, which a progressed chart turns by its own rule. */

@@ -1,7 +1,8 @@
 /** The one type of chart that natal, transit, progressed, return and composite charts all are. */
 import type { Ayanamsa } from '@/core/ephemeris/ayanamsa';
-import { declinationDeg, type SkyPosition } from '@/core/ephemeris/ephemeris';
+import { declinationDeg } from '@/core/ephemeris/ephemeris';
 import type { Orientation } from '@/core/ephemeris/orientation';
+import type { SkyPosition } from '@/core/ephemeris/position';
 import type { Houses } from '@/core/houses/houses';
 import { houseOf } from '@/core/houses/placement';
 import type { LocalSphere } from '@/core/houses/sphere';
@@ -48,21 +49,37 @@ export function positionOf(chart: ComputedChart, body: PointId): Position {
   return position;
 }
 
-/** Completes a position from its ecliptic figures, which are in the frame's zodiac. */
+export function blankPosition(body: PointId): Position {
+  // Hermes copies a literal of constants in one step, but adds any other property by property.
+  const position: Position = {
+    body: 'sun',
+    longitude: 0,
+    latitude: 0,
+    declination: 0,
+    speed: 0,
+    retrograde: false,
+    house: null,
+  };
+  position.body = body;
+  return position;
+}
+
+/** Adds what follows from a position's longitude and speed. */
+export function completed(position: Position, { houses }: ChartFrame): Position {
+  position.retrograde = position.speed < 0 && !isLocalPoint(position.body);
+  position.house = houses && houseOf(position.longitude, houses.cusps);
+  return position;
+}
+
+/** A position from its ecliptic figures, which are in the frame's zodiac. */
 export function placeInChart(
   frame: ChartFrame,
   body: PointId,
   { longitude, latitude, speed }: Omit<SkyPosition, 'declination'>,
-  declination: number = declinationDeg(longitude + frame.ayanamsaDeg, latitude, frame.orientation),
 ): Position {
-  const normalized = normalizeDeg(longitude);
-  return {
-    body,
-    longitude: normalized,
-    latitude,
-    declination,
-    speed,
-    retrograde: speed < 0 && !isLocalPoint(body),
-    house: frame.houses && houseOf(normalized, frame.houses.cusps),
-  };
+  const declination = declinationDeg(longitude + frame.ayanamsaDeg, latitude, frame.orientation);
+  return completed(
+    { ...blankPosition(body), longitude: normalizeDeg(longitude), latitude, declination, speed },
+    frame,
+  );
 }

@@ -3,10 +3,10 @@ import { DEG_PER_RAD } from '@/core/math/angles';
 
 import { PRECESSION_DEG_PER_DAY } from './ayanamsa';
 import { EARTH_MOON_MASS_RATIO, LIGHT_AU_PER_DAY, SUN_GM_AU3_PER_DAY2 } from './constants';
-import type { MeanPlace } from './lunarPoints';
+import type { SkyPosition } from './position';
 import type { Motion } from './table';
 
-const { atan2, cos, max, sin, sqrt } = Math;
+const { atan, atan2, cos, max, sin, sqrt } = Math;
 
 const MOON_SHARE = 1 / (1 + EARTH_MOON_MASS_RATIO);
 const SUN_SCHWARZSCHILD_AU = (2 * SUN_GM_AU3_PER_DAY2) / LIGHT_AU_PER_DAY ** 2;
@@ -43,7 +43,7 @@ export function earthFrom(barycentre: Motion, moon: Motion): Earth {
  * Light-time and aberration together are the relative motion over one light-time; then the Sun bends the
  * ray (Explanatory Supplement to the Astronomical Almanac, 3rd ed., 7.2.3 and 7.2.4).
  */
-export function apparentPlace(body: Motion, earth: Earth): MeanPlace {
+export function placeAsSeen(body: Motion, earth: Earth, into: SkyPosition): void {
   const { x: bodyX, y: bodyY, z: bodyZ } = body;
   const { x: earthX, y: earthY, z: earthZ, distanceAu: earthAu } = earth;
   let x = bodyX - earthX;
@@ -65,7 +65,7 @@ export function apparentPlace(body: Motion, earth: Earth): MeanPlace {
   const earthPull = (lightDays * SUN_GM_AU3_PER_DAY2) / (earthAu * earthAu * earthAu);
   const seenVx = doppler * vx + bodyPull * bodyX - earthPull * earthX;
   const seenVy = doppler * vy + bodyPull * bodyY - earthPull * earthY;
-  const speedDegPerDay = (DEG_PER_RAD * (x * seenVy - y * seenVx)) / (x * x + y * y);
+  into.speed = (DEG_PER_RAD * (x * seenVy - y * seenVx)) / (x * x + y * y);
 
   if (bodyAu > 0) {
     const product = bodyAu * earthAu;
@@ -78,10 +78,7 @@ export function apparentPlace(body: Motion, earth: Earth): MeanPlace {
     z += towardEarth * earthZ - fromBody * bodyZ;
   }
 
-  return {
-    // The table's frame precesses, and that part of the velocity is no real motion.
-    longitudeDeg: DEG_PER_RAD * atan2(y, x) + PRECESSION_DEG_PER_DAY * lightDays,
-    latitudeDeg: DEG_PER_RAD * atan2(z, sqrt(x * x + y * y)),
-    speedDegPerDay,
-  };
+  // The table's frame precesses, and that part of the velocity is no real motion.
+  into.longitude = DEG_PER_RAD * atan2(y, x) + PRECESSION_DEG_PER_DAY * lightDays;
+  into.latitude = DEG_PER_RAD * atan(z / sqrt(x * x + y * y));
 }

@@ -2,23 +2,16 @@
 import { DEG_PER_RAD, normalizeDeg, RAD_PER_DEG } from '@/core/math/angles';
 import { type Instant, instantOfUt } from '@/core/time/instant';
 
-import { apparentPlace, type Earth, earthFrom, AT_ORIGIN } from './apparent';
-import { meanLilith, meanNode, type MeanPlace } from './lunarPoints';
+import { AT_ORIGIN, type Earth, earthFrom, placeAsSeen } from './apparent';
+import { placeMeanLilith, placeMeanNode } from './lunarPoints';
 import { type Orientation, orientationAt } from './orientation';
+import type { SkyPosition } from './position';
 import { type Motion, openTable, type Table } from './table';
 import type { SeriesName } from './tableFormat';
 
 const { asin, sin, sqrt } = Math;
 
 export type EphemerisBody = Exclude<SeriesName, 'barycentre'> | 'sun' | 'meanNode' | 'meanLilith';
-
-/** In degrees, and degrees a day. */
-export interface SkyPosition {
-  longitude: number;
-  latitude: number;
-  declination: number;
-  speed: number;
-}
 
 const CHIRON_FROM_JD = instantOfUt({ date: '1650-01-01', time: '00:00:00' }).jdUt;
 const CHIRON_UNTIL_JD = instantOfUt({ date: '2651-01-01', time: '00:00:00' }).jdUt;
@@ -36,65 +29,46 @@ export function declinationDeg(longitudeDeg: number, latitudeDeg: number, orient
   );
 }
 
-function tabulatedPlace({ x, y, vx }: Motion): MeanPlace {
-  return { longitudeDeg: x * DEG_PER_RAD, latitudeDeg: y * DEG_PER_RAD, speedDegPerDay: vx * DEG_PER_RAD };
+function placeAsTabulated({ x, y, vx }: Motion, into: SkyPosition): void {
+  into.longitude = x * DEG_PER_RAD;
+  into.latitude = y * DEG_PER_RAD;
+  into.speed = vx * DEG_PER_RAD;
 }
 
-/** The sky at one instant. What every body shares is worked out once. */
-export class Sky {
-  readonly orientation: Orientation;
-  private readonly table: Table;
-  private readonly jdTt: number;
-  private knownMoon: Motion | null = null;
-  private knownEarth: Earth | null = null;
+/** The sky at one instant. */
+export interface Sky {
+  orientation: Orientation;
+  position(body: EphemerisBody, into?: SkyPosition): SkyPosition;
+}
 
-  constructor(table: Table, jdTt: number) {
-    this.table = table;
-    this.jdTt = jdTt;
-    this.orientation = orientationAt(jdTt);
-  }
+/** Outside the Moon's years only Chiron is asked for, and the barycentre stands in: under 0.9″ off. */
+function earthAt({ barycentre, moon }: Table, jdTt: number): Earth {
+  return earthFrom(barycentre.at(jdTt), moon.covers(jdTt) ? moon.at(jdTt) : AT_ORIGIN);
+}
 
-  position(body: EphemerisBody): SkyPosition {
-    const { orientation } = this;
-    const place = this.meanPlace(body);
-    const longitude = normalizeDeg(place.longitudeDeg + orientation.nutationDeg);
-    return {
-      longitude,
-      latitude: place.latitudeDeg,
-      declination: declinationDeg(longitude, place.latitudeDeg, orientation),
-      speed: place.speedDegPerDay + orientation.nutationDegPerDay,
-    };
-  }
+/** What every body shares is worked out once. */
+function skyAt(table: Table, jdTt: number): Sky {
+  const orientation = orientationAt(jdTt);
+  let earth: Earth | undefined;
+  return {
+    orientation,
+    position(body, into = { longitude: 0, latitude: 0, declination: 0, speed: 0 }) {
+      if (body === 'moon' || body === 'trueNode') placeAsTabulated(table[body].at(jdTt), into);
+      else if (body === 'meanNode') placeMeanNode(jdTt, into);
+      else if (body === 'meanLilith') placeMeanLilith(jdTt, into);
+      else
+        placeAsSeen(
+          body === 'sun' ? AT_ORIGIN : table[body].at(jdTt),
+          (earth ??= earthAt(table, jdTt)),
+          into,
+        );
 
-  private meanPlace(body: EphemerisBody): MeanPlace {
-    switch (body) {
-      case 'sun':
-        return apparentPlace(AT_ORIGIN, this.earth());
-      case 'moon':
-        return tabulatedPlace(this.moon());
-      case 'trueNode':
-        return tabulatedPlace(this.table.trueNode.at(this.jdTt));
-      case 'meanNode':
-        return meanNode(this.jdTt);
-      case 'meanLilith':
-        return meanLilith(this.jdTt);
-      default:
-        return apparentPlace(this.table[body].at(this.jdTt), this.earth());
-    }
-  }
-
-  private moon(): Motion {
-    return (this.knownMoon ??= this.table.moon.at(this.jdTt));
-  }
-
-  /** Outside the Moon's years only Chiron is asked for, and the barycentre stands in: under 0.9″ off. */
-  private earth(): Earth {
-    const { table, jdTt } = this;
-    return (this.knownEarth ??= earthFrom(
-      table.barycentre.at(jdTt),
-      table.moon.covers(jdTt) ? this.moon() : AT_ORIGIN,
-    ));
-  }
+      into.longitude = normalizeDeg(into.longitude + orientation.nutationDeg);
+      into.speed += orientation.nutationDegPerDay;
+      into.declination = declinationDeg(into.longitude, into.latitude, orientation);
+      return into;
+    },
+  };
 }
 
 export interface Ephemeris {
@@ -104,5 +78,5 @@ export interface Ephemeris {
 /** Opens the bytes of assets/data/ephemeris.bin. */
 export function openEphemeris(buffer: ArrayBuffer): Ephemeris {
   const table = openTable(buffer);
-  return { at: (instant) => new Sky(table, instant.jdTt) };
+  return { at: (instant) => skyAt(table, instant.jdTt) };
 }

@@ -20,7 +20,8 @@ export interface Motion {
 
 export interface Series {
   covers(jdTt: number): boolean;
-  at(jdTt: number): Motion;
+  /** Making an object is slow on Hermes, so each call overwrites the result of the last. */
+  at(jdTt: number): Readonly<Motion>;
 }
 
 export type Table = Record<SeriesName, Series>;
@@ -33,7 +34,7 @@ interface Reading {
 
 type ComponentReader = (recordByte: number, time: number) => Reading;
 
-/** Clenshaw's recurrence and its derivative. Each call overwrites the reading of the last. */
+/** Clenshaw's recurrence and, at half size, its derivative's. Each call overwrites the reading of the last. */
 function componentReader(buffer: ArrayBuffer, header: SeriesHeader, index: number): ComponentReader {
   const words = new Int32Array(buffer);
   const shorts = new Int16Array(buffer);
@@ -56,15 +57,15 @@ function componentReader(buffer: ArrayBuffer, header: SeriesHeader, index: numbe
     for (let k = (firstByte + count8 - 1) | 0; k >= 0; k--) {
       const coefficient =
         k >= firstByte ? bytes[byteBase + k] : k >= firstShort ? shorts[shortBase + k] : words[wordBase + k];
-      const nextSlope = 2 * value + twice * slope - priorSlope;
-      const nextValue = coefficient + twice * value - priorValue;
+      const nextSlope = value + twice * slope - priorSlope;
+      const nextValue = coefficient - priorValue + twice * value;
       priorSlope = slope;
       slope = nextSlope;
       priorValue = value;
       value = nextValue;
     }
     reading.value = (value - time * priorValue) * quantum;
-    reading.slope = (slope - priorValue - time * priorSlope) * quantum;
+    reading.slope = (2 * slope - priorValue - twice * priorSlope) * quantum;
     return reading;
   };
 }
@@ -77,11 +78,14 @@ function openSeries(buffer: ArrayBuffer, name: SeriesName, header: SeriesHeader)
   const [readX, readY, readZ] = [0, 1, 2].map((index) => componentReader(buffer, header, index));
   const endJdTt = startJdTt + segmentCount * segmentDays;
   const perDay = 2 / segmentDays;
+  const motion: Motion = { x: NaN, y: NaN, z: NaN, vx: NaN, vy: NaN, vz: NaN };
+  let lastJdTt = NaN;
   const covers = (jdTt: number): boolean => jdTt >= startJdTt && jdTt < endJdTt;
 
   return {
     covers,
     at(jdTt) {
+      if (jdTt === lastJdTt) return motion;
       if (!covers(jdTt)) throw new RangeError(`The ephemeris has no ${name} at Julian day ${jdTt}.`);
       const segments = (jdTt - startJdTt) / segmentDays;
       const segment = segments | 0;
@@ -90,14 +94,14 @@ function openSeries(buffer: ArrayBuffer, name: SeriesName, header: SeriesHeader)
       const x = readX(recordByte, time);
       const y = readY(recordByte, time);
       const z = readZ(recordByte, time);
-      return {
-        x: x.value,
-        y: y.value,
-        z: z.value,
-        vx: x.slope * perDay,
-        vy: y.slope * perDay,
-        vz: z.slope * perDay,
-      };
+      lastJdTt = jdTt;
+      motion.x = x.value;
+      motion.y = y.value;
+      motion.z = z.value;
+      motion.vx = x.slope * perDay;
+      motion.vy = y.slope * perDay;
+      motion.vz = z.slope * perDay;
+      return motion;
     },
   };
 }

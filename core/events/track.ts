@@ -1,5 +1,5 @@
 /** A track is a longitude as a function of time. Every search for an event follows one. */
-import { toSidereal } from '@/core/chart/cast';
+import { makeSidereal } from '@/core/chart/cast';
 import { type Ayanamsa, ayanamsaDeg } from '@/core/ephemeris/ayanamsa';
 import type { Ephemeris, EphemerisBody } from '@/core/ephemeris/ephemeris';
 import { instantAt, instantOfUt } from '@/core/time/instant';
@@ -64,10 +64,9 @@ export function bodyTrack(ephemeris: Ephemeris, body: Mover, ayanamsa: Ayanamsa 
     at(jdUt) {
       const instant = instantAt(jdUt);
       const sky = ephemeris.at(instant);
-      const tropical = sky.position(body);
-      return ayanamsa
-        ? toSidereal(tropical, ayanamsaDeg(ayanamsa, instant, sky.orientation), sky.orientation)
-        : tropical;
+      const position = sky.position(body);
+      if (ayanamsa) makeSidereal(position, ayanamsaDeg(ayanamsa, instant, sky.orientation), sky.orientation);
+      return position;
     },
   };
 }

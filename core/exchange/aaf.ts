@@ -72,7 +72,7 @@ export function readAaf(text: string): Entry[] {
   const records: Chunk[][] = [];
   let current: Chunk[] = [];
   text.split('\n').forEach((content, index) => {
-    const [, name, body] = /^\s*#(\w*):?(.*)$/.exec(content) ?? [];
+    const [, name, body] = /^\s*#(\w*):?([^]*)$/.exec(content) ?? [];
     const last = current[current.length - 1];
     if (name === undefined) {
       if (last?.tag === 'COM') last.text += `\n${content}`;

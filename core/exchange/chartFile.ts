@@ -28,10 +28,12 @@ export function refuseSize(bytes: number): Refusal | null {
 }
 
 function readByFormat(text: string): Parsed<ChartFile> {
+  // A CSV's cells may hold anything, so a full header row outranks the other formats' marks.
+  const csv = readCsv(text);
+  if (csv.value) return { value: { format: 'csv', ...csv.value } };
   if (AAF_RECORD.test(text)) return { value: { format: 'aaf', entries: readAaf(text) } };
   if (QUICK_CHART_LINE.test(text)) return { value: { format: 'quickChart', entries: readQuickChart(text) } };
-  const csv = readCsv(text);
-  return csv.problem ? csv : { value: { format: 'csv', ...csv.value } };
+  return csv;
 }
 
 export function readChartFile(text: string): Parsed<ChartFile> {

@@ -72,8 +72,14 @@ function easternCusps(
   return [angles.midheaven, cusp(1), cusp(2), angles.ascendant, cusp(4), cusp(5)];
 }
 
-function allTwelve(east: number[]): number[] {
-  return east.slice(3).concat(east.map(oppositeDeg), east.slice(0, 3));
+function allTwelve(east: number[], ayanamsaDeg: number): number[] {
+  const cusps = [0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
+  for (let step = 0; step < 6; step++) {
+    const cusp = normalizeDeg(east[step] - ayanamsaDeg);
+    cusps[(step + 9) % 12] = cusp;
+    cusps[step + 3] = oppositeDeg(cusp);
+  }
+  return cusps;
 }
 
 export function wholeSignCusps(ascendant: number): number[] {
@@ -99,6 +105,6 @@ export function computeHouses(
     cusps:
       systemUsed === 'whole-sign'
         ? wholeSignCusps(ascendant)
-        : allTwelve(easternCusps(sphere, systemUsed, angles).map(inZodiac)),
+        : allTwelve(easternCusps(sphere, systemUsed, angles), ayanamsaDeg),
   };
 }

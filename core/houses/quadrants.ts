@@ -43,7 +43,7 @@ const placidus: Division = (sphere) => (step) => {
     const change = (share * asin(sine) - shift) / slope;
     // Near the polar circle the curve has sharp bends, across which a full step would overshoot.
     shift += turn < 8 ? change : change * slope;
-    if (abs(change) < 1e-8) break;
+    if (abs(change) < (turn < 8 ? 1e-5 : 1e-9)) break;
   }
   return eclipticCrossing(sphere, 30 * step + shift * DEG_PER_RAD, 0);
 };

@@ -1,5 +1,8 @@
 /** Angles in degrees, the unit of every public figure in the core. */
 
+// On Hermes each use of a global costs a look-up.
+const { asin, atan2, cos, floor, sin, tan } = Math;
+
 export const RAD_PER_DEG = Math.PI / 180;
 export const DEG_PER_RAD = 180 / Math.PI;
 export const ARCSEC_PER_DEG = 3600;
@@ -7,14 +10,14 @@ export const RAD_PER_ARCSEC = RAD_PER_DEG / ARCSEC_PER_DEG;
 
 /** The remainder in [0, period), for negative values too. */
 export function wrap(value: number, period: number): number {
-  const remainder = value - period * Math.floor(value / period);
+  const remainder = value - period * floor(value / period);
   // Rounding can put the remainder of a tiny negative value just outside the range.
   return remainder >= period || remainder < 0 ? 0 : remainder;
 }
 
 /** The same direction in [0, 360). */
 export function normalizeDeg(angleDeg: number): number {
-  return wrap(angleDeg, 360);
+  return angleDeg > 0 && angleDeg < 360 ? angleDeg : wrap(angleDeg, 360);
 }
 
 /** The shorter way from one direction to another, in [−180, 180); positive is forward in the zodiac. */
@@ -37,23 +40,23 @@ export function oppositeDeg(angleDeg: number): number {
 }
 
 export function sinDeg(angleDeg: number): number {
-  return Math.sin(angleDeg * RAD_PER_DEG);
+  return sin(angleDeg * RAD_PER_DEG);
 }
 
 export function cosDeg(angleDeg: number): number {
-  return Math.cos(angleDeg * RAD_PER_DEG);
+  return cos(angleDeg * RAD_PER_DEG);
 }
 
 export function tanDeg(angleDeg: number): number {
-  return Math.tan(angleDeg * RAD_PER_DEG);
+  return tan(angleDeg * RAD_PER_DEG);
 }
 
 /** The direction of (x, y), in [0, 360). */
 export function atan2Deg(y: number, x: number): number {
-  return wrap(Math.atan2(y, x) * DEG_PER_RAD, 360);
+  return wrap(atan2(y, x) * DEG_PER_RAD, 360);
 }
 
 /** The arcsine, with an argument beyond ±1 taken as ±1. */
 export function asinDeg(sine: number): number {
-  return Math.asin(sine > 1 ? 1 : sine < -1 ? -1 : sine) * DEG_PER_RAD;
+  return asin(sine > 1 ? 1 : sine < -1 ? -1 : sine) * DEG_PER_RAD;
 }

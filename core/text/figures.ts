@@ -18,7 +18,8 @@ export function formatArc(angleDeg: number, withSeconds: boolean = false): strin
 }
 
 export function formatSignedArc(angleDeg: number, withSeconds: boolean = false): string {
-  return signSymbol(angleDeg) + formatArc(angleDeg, withSeconds);
+  const size = formatArc(angleDeg, withSeconds);
+  return /[1-9]/.test(size) ? signSymbol(angleDeg) + size : size;
 }
 
 /** A longitude's place within its sign: 24°05′. */

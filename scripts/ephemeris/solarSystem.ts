@@ -5,7 +5,7 @@
  */
 import { range } from '@/core/math/numbers';
 
-import { type Bodies, EARTH, MAJOR_COUNT, MOON, SUN } from './bodies';
+import { type Bodies, CHARTED_COUNT, EARTH, MOON, SUN } from './bodies';
 import { addEarthFigureAndTides } from './earth';
 import { addFigure, zonalFigure } from './figures';
 import { SUN_EQUATOR } from './frames';
@@ -66,7 +66,7 @@ function equationsOfMotion(header: Header, gm: Float64Array): Equations {
   const bodies = {
     gm,
     positions: new Float64Array(size),
-    velocities: new Float64Array(3 * MAJOR_COUNT),
+    velocities: new Float64Array(3 * CHARTED_COUNT),
     accelerations,
   };
   const moonShare = 1 / (1 + header.EMRAT);

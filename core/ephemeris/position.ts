@@ -1,0 +1,7 @@
+/** In degrees, and degrees a day. Each stage of the ephemeris writes into one of these, as making objects is slow on Hermes. */
+export interface SkyPosition {
+  longitude: number;
+  latitude: number;
+  declination: number;
+  speed: number;
+}
