@@ -1,4 +1,7 @@
-// Lets Node read the root's TypeScript config, as Expo's guide to dynamic configs advises.
+// Lets Node read the root's TypeScript config.
 require('tsx/cjs');
 
-module.exports = require('../app.config.ts').appConfig('..');
+const config = require('../app.config.ts').appConfig('..');
+
+// Expo looks for the favicon from the working folder, not from this project.
+module.exports = { ...config, web: { ...config.web, favicon: require.resolve(config.web.favicon) } };
