@@ -1,0 +1,1 @@
+export { ChartListScreen as default } from '@/components/chart-list/ChartListScreen';

@@ -1,0 +1,1 @@
+export { SkyNowScreen as default } from '@/components/sky/SkyNowScreen';

@@ -1,0 +1,4 @@
+import { AspectTableScreen } from '@/components/aspects/AspectTableScreen';
+import { withChart } from '@/components/shell/ChartGate';
+
+export default withChart(AspectTableScreen);

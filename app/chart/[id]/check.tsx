@@ -1,0 +1,4 @@
+import { withChart } from '@/components/shell/ChartGate';
+import { CheckScreen } from '@/components/study/CheckScreen';
+
+export default withChart(CheckScreen);

@@ -1,0 +1,4 @@
+import { withChart } from '@/components/shell/ChartGate';
+import { CompareScreen } from '@/components/study/CompareScreen';
+
+export default withChart(CompareScreen);

@@ -1,0 +1,4 @@
+import { ChartEntryScreen } from '@/components/chart-entry/ChartEntryScreen';
+import { withChart } from '@/components/shell/ChartGate';
+
+export default withChart(ChartEntryScreen);

@@ -1,0 +1,4 @@
+import { withChart } from '@/components/shell/ChartGate';
+import { ReturnsScreen } from '@/components/techniques/ReturnsScreen';
+
+export default withChart(ReturnsScreen);

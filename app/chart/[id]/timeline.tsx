@@ -1,0 +1,4 @@
+import { withChart } from '@/components/shell/ChartGate';
+import { TimelineScreen } from '@/components/timeline/TimelineScreen';
+
+export default withChart(TimelineScreen);

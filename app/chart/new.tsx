@@ -1,0 +1,1 @@
+export { ChartEntryScreen as default } from '@/components/chart-entry/ChartEntryScreen';

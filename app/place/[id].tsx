@@ -1,0 +1,1 @@
+export { PlaceEditScreen as default } from '@/components/places/PlaceEntryScreen';

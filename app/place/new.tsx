@@ -1,0 +1,1 @@
+export { PlaceEntryScreen as default } from '@/components/places/PlaceEntryScreen';

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Copy, Glyph, Notice, Panel } from '@/components/ui';
+import { useSettings } from '@/contexts/settings';
+import { type Aspect, orbBandOf } from '@/core/aspects/aspects';
+import { familyOf } from '@/core/aspects/orbs';
+import { groupBy } from '@/core/collections';
+import { formatArc } from '@/core/text/figures';
+import { selectAspect } from '@/core/wheel/selection';
+import { aspectTitle, describeAspect, type NamedScene } from '@/i18n/describeScene';
+
+import { SelectableRow } from './SelectableRow';
+
+/** Between two charts the outer point comes first, as it is spoken: transiting Saturn square natal Mars. */
+export function AspectGlyphs({
+  aspect: { bodyA, bodyB, type },
+  isAcross,
+}: {
+  aspect: Pick<Aspect, 'bodyA' | 'bodyB' | 'type'>;
+  isAcross: boolean;
+}): ReactElement {
+  return (
+    <Copy aria-hidden>
+      <Glyph name={isAcross ? bodyB : bodyA} size={16} tone={isAcross ? 'outerRing' : 'accent'} />{' '}
+      <Glyph name={type} size={13} tone={familyOf(type)} />{' '}
+      <Glyph name={isAcross ? bodyA : bodyB} size={16} tone="accent" />
+    </Copy>
+  );
+}
+
+function AspectRow({ aspect, scene }: { aspect: Aspect; scene: NamedScene }): ReactElement {
+  const { t } = useTranslation();
+  const { showSeconds } = useSettings();
+  const phase =
+    aspect.applying === null ? '' : ` ${t(aspect.applying ? 'wheel.applyingMark' : 'wheel.separatingMark')}`;
+  return (
+    <SelectableRow selection={selectAspect(aspect)} label={describeAspect(aspect, scene, showSeconds)}>
+      <AspectGlyphs aspect={aspect} isAcross={scene.outer !== undefined} />
+      <Copy grow>{aspectTitle(aspect, { ...scene, ringNames: undefined })}</Copy>
+      <Copy variant="figure" tone={aspect.applying === false ? 'muted' : 'text'}>
+        {formatArc(aspect.orb, showSeconds) + phase}
+      </Copy>
+    </SelectableRow>
+  );
+}
+
+/** Tightest first. A bi-wheel's many contacts are grouped by orb. */
+export function AspectList({ scene }: { scene: NamedScene }): ReactNode {
+  const { t } = useTranslation();
+  if (scene.aspects.length === 0) return <Notice text={t('wheel.noAspects')} />;
+  return [...groupBy(scene.aspects, (aspect) => scene.outer && orbBandOf(aspect))].map(([band, aspects]) => (
+    <Panel key={band ?? 'all'} flush label={band && t(`wheel.bands.${band}`)}>
+      {aspects.map((aspect, index) => (
+        <AspectRow key={index} aspect={aspect} scene={scene} />
+      ))}
+    </Panel>
+  ));
+}

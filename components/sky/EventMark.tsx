@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Glyph } from '@/components/ui';
+import { elementOf } from '@/core/chart/zodiac';
+import { isOneOf } from '@/core/collections';
+import { QUARTERS, type SkyEvent } from '@/core/events/skyEvents';
+
+import { MoonDisc } from './MoonDisc';
+
+const TONES = { ingress: 'text', 'station-retrograde': 'error', 'station-direct': 'success' } as const;
+
+/** A phase as the Moon's disc, the Moon's ingress as the sign, and any other event as its body. */
+export function EventMark({
+  event: { kind, body, sign },
+  size,
+}: {
+  event: SkyEvent;
+  size: number;
+}): ReactElement {
+  if (isOneOf(QUARTERS, kind)) return <MoonDisc elongationDeg={90 * QUARTERS.indexOf(kind)} size={size} />;
+  return body === 'moon' ? (
+    <Glyph name={sign} size={size} tone={elementOf(sign)} />
+  ) : (
+    <Glyph name={body} size={size} tone={TONES[kind]} />
+  );
+}

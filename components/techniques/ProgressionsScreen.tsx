@@ -1,0 +1,52 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WheelPage } from '@/components/chart-panel/WheelPage';
+import type { ChartScreenProps } from '@/components/shell/ChartGate';
+import { TimeStepper } from '@/components/time/TimeStepper';
+import { Copy, Notice, Segments } from '@/components/ui';
+import { useEphemeris } from '@/contexts/resources';
+import { ONE_DEGREE_ORBS } from '@/core/aspects/orbs';
+import { progress, PROGRESSION_METHODS, type ProgressionMethod } from '@/core/techniques/progressions';
+import { formatSignedArc } from '@/core/text/figures';
+import { instantOfUnixSeconds } from '@/core/time/instant';
+import { useBirthSite } from '@/hooks/useBirthSite';
+import { useCast, useCastOptions, useScene } from '@/hooks/useCasting';
+import { useTimeAndPlace } from '@/hooks/useTimeAndPlace';
+
+export function ProgressionsScreen({ chart }: ChartScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const ephemeris = useEphemeris();
+  const options = useCastOptions(chart);
+  const natal = useCast(chart, chart);
+  const time = useTimeAndPlace(...useBirthSite(chart));
+  const [method, setMethod] = useState<ProgressionMethod>('secondary');
+  const progression = useMemo(
+    () => progress(ephemeris, natal, instantOfUnixSeconds(time.unixSeconds), method, options),
+    [ephemeris, natal, time.unixSeconds, method, options],
+  );
+  const title = t(`progressions.${method}.title`);
+  return (
+    <WheelPage
+      title={title}
+      subtitle={chart.name}
+      terms={['secondary', 'solarArc', 'biWheel']}
+      scene={useScene(natal, progression.chart, { orbs: ONE_DEGREE_ORBS })}
+      outerName={t(`progressions.${method}.ring`)}
+      picture={{ kind: title, subjects: [chart, { ...time.moment, name: title }] }}
+    >
+      <TimeStepper time={time} firstUnit="year" />
+      <Segments
+        label={t('progressions.method')}
+        options={PROGRESSION_METHODS}
+        value={method}
+        labelOf={(option) => t(`progressions.${option}.name`)}
+        onChange={setMethod}
+      />
+      <Copy variant="caption" tone="muted" centred>
+        {t(`progressions.${method}.rule`, { arc: formatSignedArc(progression.solarArcDeg, true) })}
+      </Copy>
+      {!chart.timeKnown && <Notice text={t('unknownTime.aspects')} />}
+    </WheelPage>
+  );
+}

@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WheelPage } from '@/components/chart-panel/WheelPage';
+import type { ChartScreenProps } from '@/components/shell/ChartGate';
+import { TimeStepper } from '@/components/time/TimeStepper';
+import { Notice } from '@/components/ui';
+import { useBirthSite } from '@/hooks/useBirthSite';
+import { useCast, useScene } from '@/hooks/useCasting';
+import { useLinkedTime } from '@/hooks/useLinkedTime';
+import { useTimeAndPlace } from '@/hooks/useTimeAndPlace';
+
+export function TransitsScreen({ chart }: ChartScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { aspect } = useLocalSearchParams<{ aspect?: string }>();
+  const time = useTimeAndPlace(...useBirthSite(chart), useLinkedTime());
+  return (
+    <WheelPage
+      title={t('transits.title')}
+      subtitle={chart.name}
+      terms={['transit', 'biWheel']}
+      scene={useScene(useCast(chart, chart), useCast(time.moment, chart))}
+      outerName={t('transits.ring')}
+      initialSelection={aspect ? { kind: 'aspect', key: aspect } : undefined}
+      picture={{
+        kind: t('transits.title'),
+        subjects: [chart, { ...time.moment, name: t('transits.title') }],
+      }}
+    >
+      <TimeStepper time={time} />
+      {!chart.timeKnown && <Notice text={t('unknownTime.aspects')} />}
+    </WheelPage>
+  );
+}
