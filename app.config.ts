@@ -62,6 +62,7 @@ export function appConfig(root: string): ExpoConfig {
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     ],
+    experiments: { reactCompiler: true },
     extra: { hasMapsKey: Boolean(mapsKey) },
   };
 }

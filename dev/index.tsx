@@ -10,6 +10,7 @@ import { startApp } from '@/Root';
 import { commonServices } from '@/services/common';
 import type * as Phone from '@/services/phone/device';
 
+import { skippingOtherDrawings } from './browser/capture';
 import { browserDevice } from './browser/device';
 import { soleTab } from './browser/soleTab';
 import { withSamples } from './samples';
@@ -18,7 +19,7 @@ const common = commonServices();
 const samplesAsked = process.env.EXPO_PUBLIC_SAMPLE_CHARTS === '1';
 
 if (Platform.OS === 'web') {
-  const services = { ...common, ...browserDevice(), openLibrary: () => soleTab().then(common.openLibrary) };
+  const services = { ...common, ...browserDevice(), openLibrary: () => soleTab().then(common.openLibrary), capturePicture: skippingOtherDrawings(common.capturePicture) };
   startApp(
     samplesAsked || new URLSearchParams(location.search).has('samples') ? withSamples(services) : services,
   );

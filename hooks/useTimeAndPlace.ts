@@ -16,8 +16,8 @@ export interface TimeAndPlace {
   isNow: boolean;
   /** The last step would have left the accepted years. */
   isAtLimit: boolean;
-  step(unit: StepUnit, direction: 1 | -1): void;
-  goToNow(): void;
+  pace: { unit: StepUnit; setUnit(unit: StepUnit): void; goToNow(): void };
+  step(direction: 1 | -1): void;
   goTo(moment: Moment): void;
 }
 
@@ -31,6 +31,7 @@ export function useNowSeconds(): () => number {
 export function useTimeAndPlace(
   site: Site,
   onSiteChange: (site: Site) => void,
+  firstUnit: StepUnit,
   startUnixSeconds?: number,
 ): TimeAndPlace {
   const zones = useZones();
@@ -39,6 +40,7 @@ export function useTimeAndPlace(
     unixSeconds: startUnixSeconds ?? nowSeconds(),
     isNow: startUnixSeconds === undefined,
   }));
+  const [unit, setUnit] = useState(firstUnit);
   const { unixSeconds, isNow = false, isAtLimit = false } = state;
 
   return {
@@ -46,11 +48,14 @@ export function useTimeAndPlace(
     unixSeconds,
     isNow,
     isAtLimit,
-    step: (unit, direction) =>
+    step: (direction) =>
       setState(
         (from) => stepTime(from, unit, direction, wallClockOf(zones, site)) ?? { ...from, isAtLimit: true },
       ),
-    goToNow: useCallback(() => setState({ unixSeconds: nowSeconds(), isNow: true }), [nowSeconds]),
+    pace: useMemo(
+      () => ({ unit, setUnit, goToNow: () => setState({ unixSeconds: nowSeconds(), isNow: true }) }),
+      [unit, nowSeconds],
+    ),
     goTo(moment) {
       setState({ unixSeconds: unixSecondsOfMoment(moment) });
       onSiteChange(chosenSite(zones, moment));

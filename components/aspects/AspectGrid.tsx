@@ -3,14 +3,14 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { Marks } from '@/components/wheel/Marks';
 import { useSelection } from '@/contexts/selection';
 import { useSettings } from '@/contexts/settings';
 import { aspectingPoints } from '@/core/aspects/aspects';
 import { aspectRulesFor } from '@/core/records/settings';
-import { cellAt, layOutGrid } from '@/core/wheel/grid';
+import { cellAt, type GridCell, layOutGrid } from '@/core/wheel/grid';
 import { chartsOf, type Scene } from '@/core/wheel/layout';
 import { selectAspect } from '@/core/wheel/selection';
 import { colors, screenPalette } from '@/theme';
@@ -35,7 +35,11 @@ export function AspectGrid({ scene, width }: { scene: Scene; width: number }): R
       const aspect = cellAt(layout, point)?.aspect;
       toggle(aspect ? selectAspect(aspect) : null);
     });
-  const side = layout.cellSide - CELL_GAP;
+  const edge = layout.cellSide - CELL_GAP - 8;
+  const squares = (cells: GridCell[]): string =>
+    cells
+      .map(({ x, y }) => `M${x + 4} ${y}h${edge}q4 0 4 4v${edge}q0 4-4 4h${-edge}q-4 0-4-4v${-edge}q0-4 4-4z`)
+      .join('');
 
   return (
     <ScrollView horizontal tabIndex={0} style={styles.scroll}>
@@ -48,17 +52,14 @@ export function AspectGrid({ scene, width }: { scene: Scene; width: number }): R
           style={styles.overlay}
         >
           <Svg width={layout.width} height={layout.height}>
-            {layout.cells.map(({ x, y, aspect, marks }, index) => (
-              <G key={index}>
-                <Rect
-                  {...{ x, y, width: side, height: side, rx: side / 7 }}
-                  fill={aspect ? colors.control : colors.sheet}
-                  stroke={aspect && isSelected(selectAspect(aspect)) ? colors.accent : 'none'}
-                />
-                <Marks marks={marks} palette={screenPalette} />
-              </G>
-            ))}
-            <Marks marks={layout.headings} palette={screenPalette} />
+            <Path d={squares(layout.cells.filter(({ aspect }) => !aspect))} fill={colors.sheet} />
+            <Path d={squares(layout.cells.filter(({ aspect }) => aspect))} fill={colors.control} />
+            <Path
+              d={squares(layout.cells.filter(({ aspect }) => aspect && isSelected(selectAspect(aspect))))}
+              fill={colors.accentWash}
+              stroke={colors.accent}
+            />
+            <Marks marks={layout.marks} palette={screenPalette} />
           </Svg>
         </View>
       </GestureDetector>

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy, Glyph, Notice, Panel } from '@/components/ui';
+import { Copy, Glyph, Notice, Panel, PillButton } from '@/components/ui';
 import { useSettings } from '@/contexts/settings';
 import { type Aspect, orbBandOf } from '@/core/aspects/aspects';
 import { familyOf } from '@/core/aspects/orbs';
@@ -10,7 +10,7 @@ import { formatArc } from '@/core/text/figures';
 import { selectAspect } from '@/core/wheel/selection';
 import { aspectTitle, describeAspect, type NamedScene } from '@/i18n/describeScene';
 
-import { SelectableRow } from './SelectableRow';
+import { FIRST_ROWS, SelectableRow } from './SelectableRow';
 
 /** Between two charts the outer point comes first, as it is spoken: transiting Saturn square natal Mars. */
 export function AspectGlyphs({
@@ -45,15 +45,31 @@ function AspectRow({ aspect, scene }: { aspect: Aspect; scene: NamedScene }): Re
   );
 }
 
+/** With every point and aspect turned on, a bi-wheel has hundreds of contacts. The rest come on request. */
+const MOST_ROWS = 80;
+
 /** Tightest first. A bi-wheel's many contacts are grouped by orb. */
-export function AspectList({ scene }: { scene: NamedScene }): ReactNode {
+export function AspectList({ scene }: { scene: NamedScene }): ReactElement {
   const { t } = useTranslation();
-  if (scene.aspects.length === 0) return <Notice text={t('wheel.noAspects')} />;
-  return [...groupBy(scene.aspects, (aspect) => scene.outer && orbBandOf(aspect))].map(([band, aspects]) => (
-    <Panel key={band ?? 'all'} flush label={band && t(`wheel.bands.${band}`)}>
-      {aspects.map((aspect, index) => (
-        <AspectRow key={index} aspect={aspect} scene={scene} />
+  const [wanted, setWanted] = useState(MOST_ROWS);
+  const shown = scene.aspects.slice(0, useDeferredValue(wanted, FIRST_ROWS));
+  if (shown.length === 0) return <Notice text={t('wheel.noAspects')} />;
+  return (
+    <>
+      {[...groupBy(shown, (aspect) => scene.outer && orbBandOf(aspect))].map(([band, aspects]) => (
+        <Panel key={band ?? 'all'} flush label={band && t(`wheel.bands.${band}`)}>
+          {aspects.map((aspect, index) => (
+            <AspectRow key={index} aspect={aspect} scene={scene} />
+          ))}
+        </Panel>
       ))}
-    </Panel>
-  ));
+      {scene.aspects.length > wanted && (
+        <PillButton
+          kind="secondary"
+          label={t('wheel.allAspects', { count: scene.aspects.length })}
+          onPress={() => setWanted(Infinity)}
+        />
+      )}
+    </>
+  );
 }

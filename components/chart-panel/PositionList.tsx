@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { describePoint, houseInScene, type NamedScene } from '@/i18n/describeSce
 import { pointName } from '@/i18n/format';
 
 import { Longitude } from './Longitude';
-import { rowName, SelectableRow } from './SelectableRow';
+import { FIRST_ROWS, rowName, SelectableRow } from './SelectableRow';
 
 function PositionRow({
   position,
@@ -47,10 +47,11 @@ function PositionRow({
 
 /** On a bi-wheel, the outer ring comes first. */
 export function PositionList({ scene }: { scene: NamedScene }): ReactElement[] {
+  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
   return chartsOf(scene)
     .map(({ positions }, ring) => (
       <Panel key={ring} flush label={scene.ringNames?.[ring]}>
-        {positions.map((position) => (
+        {positions.slice(0, rowCount).map((position) => (
           <PositionRow key={position.body} position={position} ring={ring} scene={scene} />
         ))}
       </Panel>

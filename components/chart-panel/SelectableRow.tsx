@@ -6,6 +6,9 @@ import { useSelection } from '@/contexts/selection';
 import type { Selection } from '@/core/wheel/selection';
 import { colors, radii, space } from '@/theme';
 
+/** A list draws these rows with its screen, and those below the fold a moment later. */
+export const FIRST_ROWS = 7;
+
 interface Props {
   selection: Selection;
   /** The whole row in words. */

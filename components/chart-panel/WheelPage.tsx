@@ -1,43 +1,30 @@
 /** The screen of every wheel: the wheel, its tabs of lists, the information card, and export. */
-import {
-  type ComponentType,
-  memo,
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import type { Term } from '@/components/help/HelpButton';
 import { type PictureCaption, usePicture } from '@/components/picture/usePicture';
 import type { HeaderProps } from '@/components/shell/Header';
 import { StagePage } from '@/components/shell/StagePage';
-import { Column, RoundButton, Scroller, Segments } from '@/components/ui';
+import { Column, RoundButton, Scroller } from '@/components/ui';
 import { Wheel } from '@/components/wheel/Wheel';
 import { SelectionProvider, useSelection } from '@/contexts/selection';
 import { useSettings } from '@/contexts/settings';
-import { chartsOf, type Scene } from '@/core/wheel/layout';
+import type { Scene } from '@/core/wheel/layout';
 import type { Selection } from '@/core/wheel/selection';
 import { describeWheel, type NamedScene } from '@/i18n/describeScene';
+import { COLUMN_WIDTH, space } from '@/theme';
 
-import { AspectList } from './AspectList';
 import { type Facts, factsAbout } from './facts';
 import { FactsCard } from './FactsCard';
-import { HouseList } from './HouseList';
-import { PositionList } from './PositionList';
 import { SceneNotes } from './SceneNotes';
+import { type WheelTab, WheelTabs } from './WheelTabs';
 
-const LISTS = {
-  positions: memo(PositionList),
-  houses: memo(HouseList),
-  aspects: memo(AspectList),
-} satisfies Record<string, ComponentType<{ scene: NamedScene }>>;
+const SETTLE_MILLISECONDS = 80;
 
-/** One of the standard lists, or a screen's own content under its own label. */
-export type WheelTab = keyof typeof LISTS | { label: string; content: ReactNode };
-
+const NO_TERMS: Term[] = [];
 const WHEEL_TERMS: Term[] = [
   'wheel',
   'position',
@@ -68,6 +55,8 @@ interface Props extends HeaderProps {
   initialSelection?: Selection;
   /** Without a toolbar, Export is a button in the header. */
   toolbar?: (exportPicture: () => void) => ReactNode;
+  /** Stays under the wheel while the lists scroll. */
+  pinned?: ReactNode;
   /** Controls and notices, above the tabs. */
   children?: ReactNode;
 }
@@ -80,11 +69,14 @@ function WheelPageBody({
   tabs,
   findings,
   toolbar,
+  pinned,
   children,
-  terms = [],
-  laterTerms = [],
+  terms = NO_TERMS,
+  laterTerms = NO_TERMS,
   actions,
-  ...header
+  title,
+  subtitle,
+  isTab,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { showSeconds } = useSettings();
@@ -98,8 +90,8 @@ function WheelPageBody({
     }),
     [scene, innerName, outerName, t],
   );
-  // While time runs, the wheel is drawn first and the lists follow when there is a moment to spare.
-  const settled = useDeferredValue(named);
+  // The wheel is drawn first. The lists follow a single change at once, but wait while time is running.
+  const settled = useDeferredValue(useDebounce(named, SETTLE_MILLISECONDS, { leading: true })[0]);
   const description = useMemo(() => describeWheel(settled), [settled]);
   const facts = useMemo(
     () =>
@@ -109,20 +101,6 @@ function WheelPageBody({
         : factsAbout(selection, named, showSeconds)),
     [selection, findings, named, showSeconds],
   );
-
-  const hasHouses = chartsOf(scene).some(({ houses }) => houses);
-  const standard: WheelTab[] = scene.outer
-    ? ['aspects', 'positions', 'houses']
-    : ['positions', 'houses', 'aspects'];
-  const panes = (tabs ?? standard).flatMap((tab) => {
-    if (typeof tab !== 'string') return tab;
-    const List = LISTS[tab];
-    return tab === 'houses' && !hasHouses
-      ? []
-      : { label: t(`wheel.tabs.${tab}`), content: <List scene={settled} /> };
-  });
-  const [chosenLabel, setChosenLabel] = useState('');
-  const pane = panes.find(({ label }) => label === chosenLabel) ?? panes[0];
 
   const headerActions = (
     <>
@@ -141,24 +119,27 @@ function WheelPageBody({
   return (
     <>
       <StagePage
-        header={{ ...header, terms: [...terms, ...WHEEL_TERMS, ...laterTerms], actions: headerActions }}
+        header={{
+          title,
+          subtitle,
+          isTab,
+          terms: [...terms, ...WHEEL_TERMS, ...laterTerms],
+          actions: headerActions,
+        }}
         stage={(size) => (
           <Wheel scene={scene} highlight={facts?.highlight ?? null} size={size} description={description} />
         )}
       >
+        {pinned && (
+          <Column gap="xs" style={styles.pinned}>
+            {pinned}
+          </Column>
+        )}
         <Column grow>
           <Scroller dense>
-            <SceneNotes scene={named} />
+            <SceneNotes scene={settled} />
             {children}
-            <Segments
-              quiet
-              label={t('wheel.tabs.label')}
-              options={panes.map(({ label }) => label)}
-              value={pane.label}
-              labelOf={String}
-              onChange={setChosenLabel}
-            />
-            {pane.content}
+            <WheelTabs scene={settled} tabs={tabs} />
           </Scroller>
         </Column>
         {facts && <FactsCard facts={facts} />}
@@ -176,3 +157,13 @@ export function WheelPage({ initialSelection, ...props }: Props): ReactElement {
     </SelectionProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    paddingBottom: space.xs,
+  },
+});

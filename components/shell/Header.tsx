@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -21,7 +21,13 @@ export interface HeaderProps {
 const MOST_TEXT_SCALE = 1.4;
 const LARGE_FROM_HEIGHT = 500;
 
-export function Header({ title, subtitle, isTab, terms, actions }: HeaderProps): ReactElement {
+export const Header = memo(function Header({
+  title,
+  subtitle,
+  isTab,
+  terms,
+  actions,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const isLarge = useWindowDimensions().height >= LARGE_FROM_HEIGHT && isTab && subtitle === undefined;
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MOST_TEXT_SCALE };
@@ -53,7 +59,7 @@ export function Header({ title, subtitle, isTab, terms, actions }: HeaderProps):
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.md, paddingVertical: space.xs + 2 },

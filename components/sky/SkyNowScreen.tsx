@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { WheelPage } from '@/components/chart-panel/WheelPage';
 import { SiteRow } from '@/components/time/SiteChip';
-import { TimeStepper } from '@/components/time/TimeStepper';
+import { StepUnits, TimeStepper } from '@/components/time/TimeStepper';
 import { Copy, RoundButton } from '@/components/ui';
 import { useChangeSettings, useSettings } from '@/contexts/settings';
 import type { Site } from '@/core/records/place';
@@ -28,8 +28,9 @@ export function SkyNowScreen(): ReactElement {
   const changeSettings = useChangeSettings();
   const site = settings.skySite ?? GREENWICH;
   const setSite = (skySite: Site): void => changeSettings({ skySite });
-  const time = useTimeAndPlace(site, setSite);
-  const { moment, isNow, goToNow } = time;
+  const time = useTimeAndPlace(site, setSite, 'hour');
+  const { moment, isNow } = time;
+  const { goToNow } = time.pace;
   const sky = useCast(moment, defaultView(settings));
   const save = useSaveAsChart(
     t('sky.chartName', { when: describeWhen(moment) }),
@@ -73,8 +74,9 @@ export function SkyNowScreen(): ReactElement {
         'aspects',
       ]}
       picture={{ kind: t('sky.kind'), subjects: [{ ...moment, name: t('tabs.sky') }] }}
+      pinned={<TimeStepper time={time} />}
     >
-      <TimeStepper time={time} firstUnit="hour" />
+      <StepUnits {...time.pace} />
       {!settings.skySite && (
         <SiteRow onChange={setSite}>
           <Copy variant="caption" tone="muted">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { WheelPage } from '@/components/chart-panel/WheelPage';
 import type { ChartScreenProps } from '@/components/shell/ChartGate';
-import { TimeStepper } from '@/components/time/TimeStepper';
+import { StepUnits, TimeStepper } from '@/components/time/TimeStepper';
 import { Copy, Notice, Segments } from '@/components/ui';
 import { useEphemeris } from '@/contexts/resources';
 import { ONE_DEGREE_ORBS } from '@/core/aspects/orbs';
@@ -19,7 +19,8 @@ export function ProgressionsScreen({ chart }: ChartScreenProps): ReactElement {
   const ephemeris = useEphemeris();
   const options = useCastOptions(chart);
   const natal = useCast(chart, chart);
-  const time = useTimeAndPlace(...useBirthSite(chart));
+  const [site, setSite] = useBirthSite(chart);
+  const time = useTimeAndPlace(site, setSite, 'year');
   const [method, setMethod] = useState<ProgressionMethod>('secondary');
   const progression = useMemo(
     () => progress(ephemeris, natal, instantOfUnixSeconds(time.unixSeconds), method, options),
@@ -34,8 +35,9 @@ export function ProgressionsScreen({ chart }: ChartScreenProps): ReactElement {
       scene={useScene(natal, progression.chart, { orbs: ONE_DEGREE_ORBS })}
       outerName={t(`progressions.${method}.ring`)}
       picture={{ kind: title, subjects: [chart, { ...time.moment, name: title }] }}
+      pinned={<TimeStepper time={time} />}
     >
-      <TimeStepper time={time} firstUnit="year" />
+      <StepUnits {...time.pace} />
       <Segments
         label={t('progressions.method')}
         options={PROGRESSION_METHODS}

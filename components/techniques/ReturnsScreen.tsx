@@ -71,15 +71,17 @@ export function ReturnsScreen({ chart }: ChartScreenProps): ReactElement {
       scene={useScene(isAround ? natal : returned, isAround ? returned : undefined, { isStill: true })}
       outerName={t('returns.ring')}
       picture={{ kind, subjects: [chart, { ...moment, name: kind }] }}
+      pinned={
+        <Pager
+          title={chart.timeKnown ? describeWhen(moment) : t('returns.about', { date: describeDate(moment) })}
+          subtitle={dotted(formatUtcOffset(moment), placeLabel(site))}
+          backLabel={t('returns.previous')}
+          forwardLabel={t('returns.next')}
+          onStep={(direction) => setSearch({ fromUnixSeconds: unixSeconds, direction })}
+          edit={{ label: t('returns.searchFrom'), onPress: () => setEditing(true) }}
+        />
+      }
     >
-      <Pager
-        title={chart.timeKnown ? describeWhen(moment) : t('returns.about', { date: describeDate(moment) })}
-        subtitle={dotted(formatUtcOffset(moment), placeLabel(site))}
-        backLabel={t('returns.previous')}
-        forwardLabel={t('returns.next')}
-        onStep={(direction) => setSearch({ fromUnixSeconds: unixSeconds, direction })}
-        edit={{ label: t('returns.searchFrom'), onPress: () => setEditing(true) }}
-      />
       {isAtLimit && <Notice kind="warning" text={t('stepper.limit')} />}
       <Segments
         label={t('returns.title')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { WheelPage } from '@/components/chart-panel/WheelPage';
 import type { ChartScreenProps } from '@/components/shell/ChartGate';
-import { TimeStepper } from '@/components/time/TimeStepper';
+import { StepUnits, TimeStepper } from '@/components/time/TimeStepper';
 import { Notice } from '@/components/ui';
 import { useBirthSite } from '@/hooks/useBirthSite';
 import { useCast, useScene } from '@/hooks/useCasting';
@@ -14,7 +14,8 @@ import { useTimeAndPlace } from '@/hooks/useTimeAndPlace';
 export function TransitsScreen({ chart }: ChartScreenProps): ReactElement {
   const { t } = useTranslation();
   const { aspect } = useLocalSearchParams<{ aspect?: string }>();
-  const time = useTimeAndPlace(...useBirthSite(chart), useLinkedTime());
+  const [site, setSite] = useBirthSite(chart);
+  const time = useTimeAndPlace(site, setSite, 'day', useLinkedTime());
   return (
     <WheelPage
       title={t('transits.title')}
@@ -27,8 +28,9 @@ export function TransitsScreen({ chart }: ChartScreenProps): ReactElement {
         kind: t('transits.title'),
         subjects: [chart, { ...time.moment, name: t('transits.title') }],
       }}
+      pinned={<TimeStepper time={time} />}
     >
-      <TimeStepper time={time} />
+      <StepUnits {...time.pace} />
       {!chart.timeKnown && <Notice text={t('unknownTime.aspects')} />}
     </WheelPage>
   );

@@ -1,24 +1,40 @@
-/** The one time stepper, for transits, progressions and the sky. */
+/** The one time stepper, for transits, progressions and the sky: its arrows, and its choice of step. */
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MomentSheet } from '@/components/moment-form/MomentSheet';
 import { Chip, Column, Notice, Row, Segments } from '@/components/ui';
-import { STEP_UNITS, type StepUnit } from '@/core/time/stepping';
+import { STEP_UNITS } from '@/core/time/stepping';
 import type { TimeAndPlace } from '@/hooks/useTimeAndPlace';
 import { describeWhen, dotted, formatUtcOffset, placeLabel } from '@/i18n/format';
 
 import { Pager } from './Pager';
 
-const Units = memo(function Units({
+export function TimeStepper({ time }: { time: TimeAndPlace }): ReactElement {
+  const { t } = useTranslation();
+  const [isEditing, setEditing] = useState(false);
+  const { moment, pace } = time;
+  return (
+    <>
+      <Pager
+        title={describeWhen(moment)}
+        subtitle={dotted(formatUtcOffset(moment), placeLabel(moment))}
+        backLabel={t(`stepper.${pace.unit}.back`)}
+        forwardLabel={t(`stepper.${pace.unit}.forward`)}
+        onStep={time.step}
+        edit={{ label: t('stepper.setMoment'), onPress: () => setEditing(true) }}
+      />
+      {time.isAtLimit && <Notice kind="warning" text={t('stepper.limit')} />}
+      {isEditing && <MomentSheet moment={moment} onApply={time.goTo} onClose={() => setEditing(false)} />}
+    </>
+  );
+}
+
+export const StepUnits = memo(function StepUnits({
   unit,
-  onChange,
-  onNow,
-}: {
-  unit: StepUnit;
-  onChange(unit: StepUnit): void;
-  onNow(): void;
-}): ReactElement {
+  setUnit,
+  goToNow,
+}: TimeAndPlace['pace']): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="xs">
@@ -28,38 +44,10 @@ const Units = memo(function Units({
           options={STEP_UNITS}
           value={unit}
           labelOf={(option) => t(`stepper.${option}.name`)}
-          onChange={onChange}
+          onChange={setUnit}
         />
       </Column>
-      <Chip label={t('stepper.now')} onPress={onNow} />
+      <Chip label={t('stepper.now')} onPress={goToNow} />
     </Row>
   );
 });
-
-export function TimeStepper({
-  time,
-  firstUnit = 'day',
-}: {
-  time: TimeAndPlace;
-  firstUnit?: StepUnit;
-}): ReactElement {
-  const { t } = useTranslation();
-  const [unit, setUnit] = useState(firstUnit);
-  const [isEditing, setEditing] = useState(false);
-  const { moment } = time;
-  return (
-    <>
-      <Pager
-        title={describeWhen(moment)}
-        subtitle={dotted(formatUtcOffset(moment), placeLabel(moment))}
-        backLabel={t(`stepper.${unit}.back`)}
-        forwardLabel={t(`stepper.${unit}.forward`)}
-        onStep={(direction) => time.step(unit, direction)}
-        edit={{ label: t('stepper.setMoment'), onPress: () => setEditing(true) }}
-      />
-      {time.isAtLimit && <Notice kind="warning" text={t('stepper.limit')} />}
-      <Units unit={unit} onChange={setUnit} onNow={time.goToNow} />
-      {isEditing && <MomentSheet moment={moment} onApply={time.goTo} onClose={() => setEditing(false)} />}
-    </>
-  );
-}

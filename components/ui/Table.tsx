@@ -1,5 +1,5 @@
 /** A table of figures whose first column stays put while the others scroll. Each column is as wide as its text. */
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, space } from '@/theme';
@@ -18,6 +18,9 @@ export interface TableColumn {
   title: string;
   cells: TableCell[];
 }
+
+/** These are drawn with the screen, and those off its edge a moment later. */
+const FIRST_COLUMNS = 4;
 
 function ColumnView({ column, rowNames }: { column: TableColumn; rowNames?: TableCell[] }): ReactElement {
   return (
@@ -58,12 +61,13 @@ export function Table({
   label?: string;
   columns: TableColumn[];
 }): ReactElement {
+  const columnCount = useDeferredValue(Infinity, FIRST_COLUMNS);
   return (
     <Panel flush label={label}>
       <View style={styles.table}>
         <ColumnView column={first} />
         <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.figures}>
-          {rest.map((column) => (
+          {rest.slice(0, columnCount).map((column) => (
             <ColumnView key={column.title} column={column} rowNames={first.cells} />
           ))}
         </ScrollView>

@@ -8,7 +8,7 @@ import Svg from 'react-native-svg';
 import { RoundButton } from '@/components/ui';
 import { useSelection } from '@/contexts/selection';
 import { hitTest } from '@/core/wheel/hitTest';
-import { layOutWheel, type Scene } from '@/core/wheel/layout';
+import { chartsOf, layOutInner, type Scene, withOuterRing } from '@/core/wheel/layout';
 import type { Point } from '@/core/wheel/marks';
 import { drawnAspects, type Highlight } from '@/core/wheel/selection';
 import { underPoint, UNZOOMED, zoomHolding } from '@/core/wheel/zoom';
@@ -33,7 +33,12 @@ export function Wheel({ scene, highlight, size, description }: Props): ReactElem
   const { toggle } = useSelection();
   const [zoom, setZoom] = useState(UNZOOMED);
   const isDoubleTap = useDoubleTap();
-  const layout = useMemo(() => layOutWheel(scene, size), [scene, size]);
+  const ringCount = chartsOf(scene).length;
+  const innerLayout = useMemo(
+    () => layOutInner(scene.inner, size, ringCount),
+    [scene.inner, size, ringCount],
+  );
+  const layout = useMemo(() => withOuterRing(innerLayout, scene.outer), [innerLayout, scene.outer]);
   const isZoomed = zoom.scale > 1;
 
   const inView = (x: number, y: number): Point => ({ x: x / size - 0.5, y: y / size - 0.5 });

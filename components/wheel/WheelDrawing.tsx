@@ -6,17 +6,17 @@ import { aspectKey } from '@/core/aspects/aspects';
 import { familyOf } from '@/core/aspects/orbs';
 import { signStartDeg } from '@/core/chart/zodiac';
 import { houseArc } from '@/core/houses/placement';
-import type { BodyLabel } from '@/core/wheel/bodyRing';
 import { sectorPath } from '@/core/wheel/geometry';
 import { aspectEnds, type Scene, type WheelLayout } from '@/core/wheel/layout';
-import { drawnAspects, type Highlight, includesPoint } from '@/core/wheel/selection';
+import { drawnAspects, type Highlight } from '@/core/wheel/selection';
 import type { WheelPalette } from '@/theme';
 
 import { AspectLine } from './AspectLine';
+import { Labels } from './Labels';
 import { Marks, matrixOf } from './Marks';
 import { ZodiacRing } from './ZodiacRing';
 
-const DIMMED = { label: 0.3, line: 0.14 };
+const DIMMED = 0.14;
 
 interface Props {
   layout: WheelLayout;
@@ -48,36 +48,6 @@ function litSectors(
   ].join('');
 }
 
-function Body({
-  label,
-  highlight,
-  palette,
-  scale,
-}: Pick<Props, 'highlight' | 'palette'> & { label: BodyLabel; scale: number }): ReactElement {
-  const isDimmed =
-    highlight !== null && !includesPoint([...highlight.points, ...(highlight.partners ?? [])], label);
-  const { tone } = label.marks[0];
-  const own =
-    highlight && includesPoint(highlight.points, label) ? { ...palette, [tone]: palette.axis } : palette;
-  return (
-    <G opacity={isDimmed ? DIMMED.label : 1}>
-      <Path
-        d={label.tickPath}
-        stroke={label.ring === 0 ? palette.axis : own[tone]}
-        strokeWidth={1.3 * scale}
-      />
-      <Path
-        d={label.leaderPath}
-        fill="none"
-        stroke={own[tone]}
-        strokeOpacity={0.65}
-        strokeWidth={0.5 * scale}
-      />
-      <Marks marks={label.marks} palette={own} />
-    </G>
-  );
-}
-
 export const WheelDrawing = memo(function WheelDrawing({
   layout,
   scene,
@@ -107,7 +77,7 @@ export const WheelDrawing = memo(function WheelDrawing({
           family={familyOf(aspect.type)}
           ends={aspectEnds(aspect, scene, layout)}
           strength={1 - aspect.orb / (aspect.allowedOrb || 1)}
-          opacity={highlight && !litKeys.includes(aspectKey(aspect)) ? DIMMED.line : 1}
+          opacity={highlight && !litKeys.includes(aspectKey(aspect)) ? DIMMED : 1}
           scale={Math.sqrt(scale) * (scene.outer ? 0.7 : 0.85)}
           palette={palette}
         />
@@ -120,14 +90,8 @@ export const WheelDrawing = memo(function WheelDrawing({
           <Marks marks={houseDrawing.numberMarks} palette={palette} />
         </>
       )}
-      {layout.labels.map((label) => (
-        <Body
-          key={`${label.ring}${label.body}`}
-          label={label}
-          highlight={highlight}
-          palette={palette}
-          scale={scale}
-        />
+      {layout.rings.map((labels, ring) => (
+        <Labels key={ring} labels={labels} highlight={highlight} palette={palette} scale={scale} />
       ))}
     </>
   );

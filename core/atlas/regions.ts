@@ -38,7 +38,7 @@ export interface Narrowed {
  */
 export function narrowing(regions: Region[], unfinished: boolean): (qualifiers: string[]) => Narrowed {
   const known = new Map<string, Narrowed>([['', { regions, loose: false }]]);
-  return function narrow(qualifiers) {
+  return function narrow(qualifiers): Narrowed {
     let narrowed = known.get(qualifiers.join());
     if (!narrowed) {
       const wider = narrow(qualifiers.slice(1));

@@ -16,7 +16,8 @@ export interface GridLayout extends Box {
   cellSide: number;
   /** Each with its top left corner. */
   cells: GridCell[];
-  headings: Mark[];
+  /** The headings, and then every cell's. */
+  marks: Mark[];
 }
 
 /** A cell of this side holds 10 pt figures. */
@@ -74,7 +75,13 @@ export function layOutGrid(
       placed(symbolCell(body, glyph, rows ? 'outerBody' : 'axis'), { x: heading / 2, y: start(i + 0.5) }),
     ),
   ];
-  return { width: start(across.length), height: start(down.length), cellSide, cells, headings };
+  return {
+    width: start(across.length),
+    height: start(down.length),
+    cellSide,
+    cells,
+    marks: [...headings, ...cells.flatMap(({ marks }) => marks)],
+  };
 }
 
 export function cellAt({ cells, cellSide }: GridLayout, { x, y }: Point): GridCell | undefined {

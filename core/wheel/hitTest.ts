@@ -21,7 +21,7 @@ function nearestWithinReach<Item>(items: Item[], distanceTo: (item: Item) => num
 }
 
 export function hitTest(point: Point, layout: WheelLayout, scene: Scene, drawn: Aspect[]): Selection | null {
-  const { metrics, houses, labels, originDeg } = layout;
+  const { metrics, houses, rings, originDeg } = layout;
   const radius = Math.hypot(point.x, point.y);
   const longitude = normalizeDeg(angleOf(point) + originDeg);
   if (radius > metrics.rim.outer) return null;
@@ -32,7 +32,7 @@ export function hitTest(point: Point, layout: WheelLayout, scene: Scene, drawn: 
     );
     return aspect ? selectAspect(aspect) : null;
   }
-  const label = nearestWithinReach(radius > metrics.numbers.outer ? labels : [], ({ marks }) =>
+  const label = nearestWithinReach(radius > metrics.numbers.outer ? rings.flat() : [], ({ marks }) =>
     distanceToSegment(point, marks[0], marks[marks.length - 1]),
   );
   if (label) return selectPoint(label.ring, label.body);

@@ -21,7 +21,8 @@ export interface Scene {
 export interface WheelLayout extends WheelFrame {
   /** Aries to Pisces. */
   signMarks: Mark[];
-  labels: BodyLabel[];
+  /** The inner chart's labels, then the outer one's. */
+  rings: BodyLabel[][];
   houseDrawing: HouseDrawing | null;
 }
 
@@ -36,18 +37,19 @@ export function wheelSizeWithin(width: number, height: number): number {
   return Math.floor(Math.min(width, height)) - 2 * SCREEN_MARGIN;
 }
 
-export function layOutWheel(scene: Omit<Scene, 'aspects'>, size: number): WheelLayout {
-  const { houses } = scene.inner;
-  const charts = chartsOf(scene);
-  const metrics = metricsFor(size, charts.length, houses !== null);
+/** All but a bi-wheel's outer ring. It stays the same while time runs. */
+export function layOutInner(
+  { houses, positions }: ComputedChart,
+  size: number,
+  ringCount: number,
+): WheelLayout {
+  const metrics = metricsFor(size, ringCount, houses !== null);
   const frame = { metrics, houses, originDeg: houses?.ascendant ?? 0 };
   // The inner chart's angles are the wheel's axes, and need no label of their own.
-  const labels = charts.flatMap(({ positions }, ring) =>
-    layOutRing(
-      positions.filter(({ body }) => ring > 0 || !isAngle(body)),
-      ring,
-      frame,
-    ),
+  const labels = layOutRing(
+    positions.filter(({ body }) => !isAngle(body)),
+    0,
+    frame,
   );
   const signMarks = SIGNS.flatMap((sign) =>
     placed(
@@ -55,7 +57,20 @@ export function layOutWheel(scene: Omit<Scene, 'aspects'>, size: number): WheelL
       polar(middleOf(metrics.zodiac) + 1.4 * metrics.scale, signStartDeg(sign) + 15 - frame.originDeg),
     ),
   );
-  return { ...frame, signMarks, labels, houseDrawing: houses && layOutHouses(houses, frame, labels) };
+  return {
+    ...frame,
+    signMarks,
+    rings: [labels],
+    houseDrawing: houses && layOutHouses(houses, frame, labels),
+  };
+}
+
+export function withOuterRing(layout: WheelLayout, outer: ComputedChart | undefined): WheelLayout {
+  return outer ? { ...layout, rings: [...layout.rings, layOutRing(outer.positions, 1, layout)] } : layout;
+}
+
+export function layOutWheel(scene: Omit<Scene, 'aspects'>, size: number): WheelLayout {
+  return withOuterRing(layOutInner(scene.inner, size, chartsOf(scene).length), scene.outer);
 }
 
 /** An aspect's line runs between the two true positions. */

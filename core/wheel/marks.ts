@@ -29,6 +29,7 @@ export interface Box {
 export interface Mark extends Point, Box {
   kind: 'symbol' | 'text';
   content: string;
+  /** In relative commands, from the mark's centre. */
   path: string;
   /** A convex polygon round the ink, in the path's units. */
   hull: Point[];
@@ -55,12 +56,7 @@ function typeset(text: string): Outline {
   const characters = Array.from(text, (character) => CHARACTERS[character]);
   const width = sum(characters.map((character) => character.advance));
   const height = glyphs.capHeight;
-  let x = -width / 2;
-  let path = '';
-  for (const character of characters) {
-    path += `M${x} 0${character.path}`;
-    x += character.advance;
-  }
+  const path = `m${-width / 2} 0${characters.map((character) => `${character.path}m${character.advance} 0`).join('')}`;
   const hull = [-1, 1].flatMap((side) =>
     [-side, side].map((end) => ({ x: (side * width) / 2, y: (end * height) / 2 })),
   );

@@ -21,7 +21,7 @@ export const browserFiles: Files = {
     const fileName = safeFileName(name, extension);
     const download = once(async () => {
       const data =
-        extension === 'png' ? Uint8Array.from(atob(content), (byte) => byte.charCodeAt(0)) : content;
+        extension === 'png' ? await (await fetch(`data:;base64,${content}`)).blob() : content;
       const href = URL.createObjectURL(new Blob([data], { type: MEDIA_TYPES[extension] }));
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       setTimeout(() => URL.revokeObjectURL(href), BANNER_MILLISECONDS);

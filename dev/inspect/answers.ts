@@ -102,8 +102,8 @@ export const ANSWERS = {
   ayanamsa: request({ ut: instant, name: z.enum(AYANAMSAS) }, ({ ut, name }) => ayanamsaDeg(name, ut)),
   wheel: request(chart, (asked) => {
     const inner = castChart(ephemeris, asked.ut, asked, { ...DEFAULTS, houseSystem: asked.system });
-    const { labels, originDeg } = layOutWheel({ inner }, wheelSizeWithin(PHONE_WIDTH, Infinity));
-    return Object.fromEntries(labels.map(({ body, drawnDeg }) => [body, normalizeDeg(originDeg + drawnDeg)]));
+    const { rings, originDeg } = layOutWheel({ inner }, wheelSizeWithin(PHONE_WIDTH, Infinity));
+    return Object.fromEntries(rings[0].map(({ body, drawnDeg }) => [body, normalizeDeg(originDeg + drawnDeg)]));
   }),
   places: request({ query: z.string() }, ({ query }) => atlas.search(query)),
   zone: request(

@@ -38,6 +38,7 @@ export const chart = {
     separating: 'separating',
     applyingMark: 'a',
     separatingMark: 's',
+    allAspects: 'Show all {{count}}',
     noAspects: 'No aspect is within orb.',
     bands: { within1: 'Within 1°', within3: 'Within 3°', wider: 'Wider' },
     tabs: { label: 'Lists', positions: 'Positions', houses: 'Cusps', aspects: 'Aspects' },

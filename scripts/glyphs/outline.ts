@@ -100,11 +100,11 @@ export function disc(radius: number, turn: 1 | -1 = 1): Outline {
   return [{ letter: 'M', points: [at(0, radius)] }, ...arcs, { letter: 'Z', points: [] }];
 }
 
-/** SVG path data in relative commands, so that a `M x y` in front moves the whole outline. */
+/** SVG path data in relative commands that end where they began, so that outlines can be moved and chained. */
 export function toPathData(outline: Outline): string {
   let pen: Point = [0, 0];
   let start = pen;
-  const tenths = mapPoints(outline, ([x, y]) => [Math.round(x * 10), Math.round(y * 10)]);
+  const tenths = mapPoints([...outline, { letter: 'M', points: [[0, 0]] }], ([x, y]) => [Math.round(x * 10), Math.round(y * 10)]);
   const commands = tenths.map(({ letter, points }) => {
     const numbers = points.flatMap(([x, y]) => [(x - pen[0]) / 10, (y - pen[1]) / 10]);
     pen = points.at(-1) ?? start;

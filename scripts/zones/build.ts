@@ -9,9 +9,9 @@ import {
 } from '@/core/zones/tableFormat';
 
 import { writeAsset } from '../assets';
-import { readPlaces, type SourcePlace } from '../atlas/places';
 import { compileZone } from './compile';
 import { readZoneCities, readZoneSource, type ZoneLine } from './source';
+import { readPlaces, type SourcePlace } from '../atlas/places';
 
 const COVERED_SHARE = 0.95;
 
