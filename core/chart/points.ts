@@ -32,8 +32,15 @@ export function isAngle(id: PointId): id is Angle {
   return id === 'ascendant' || id === 'midheaven';
 }
 
+const IS_LOCAL: Partial<Record<PointId, true>> = {
+  ascendant: true,
+  midheaven: true,
+  vertex: true,
+  fortune: true,
+};
+
 export function isLocalPoint(id: PointId): id is LocalPoint {
-  return id === 'vertex' || id === 'fortune' || isAngle(id);
+  return IS_LOCAL[id] === true;
 }
 
 export function isNode(id: PointId): boolean {

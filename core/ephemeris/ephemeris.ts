@@ -6,7 +6,7 @@ import { AT_ORIGIN, type Earth, earthFrom, placeAsSeen } from './apparent';
 import { placeMeanLilith, placeMeanNode } from './lunarPoints';
 import { type Orientation, orientationAt } from './orientation';
 import type { SkyPosition } from './position';
-import { type Motion, openTable, type Table } from './table';
+import { openTable, type Series } from './table';
 import type { SeriesName } from './tableFormat';
 
 const { asin, sin, sqrt } = Math;
@@ -29,46 +29,26 @@ export function declinationDeg(longitudeDeg: number, latitudeDeg: number, orient
   );
 }
 
-function placeAsTabulated({ x, y, vx }: Motion, into: SkyPosition): void {
-  into.longitude = x * DEG_PER_RAD;
-  into.latitude = y * DEG_PER_RAD;
-  into.speed = vx * DEG_PER_RAD;
+/** Writes a body's longitude, latitude and speed on the mean equinox of date. */
+type Placer = (jdTt: number, into: SkyPosition, earth: () => Earth) => void;
+
+function tabulated(series: Series): Placer {
+  return (jdTt, into) => {
+    const { x, y, vx } = series.at(jdTt);
+    into.longitude = x * DEG_PER_RAD;
+    into.latitude = y * DEG_PER_RAD;
+    into.speed = vx * DEG_PER_RAD;
+  };
 }
 
-/** The sky at one instant. */
+function orbiting(series: Pick<Series, 'at'>): Placer {
+  return (jdTt, into, earth) => placeAsSeen(series.at(jdTt), earth(), into);
+}
+
+/** The sky at one instant. What every body shares is worked out once. */
 export interface Sky {
   orientation: Orientation;
   position(body: EphemerisBody, into?: SkyPosition): SkyPosition;
-}
-
-/** Outside the Moon's years only Chiron is asked for, and the barycentre stands in: under 0.9″ off. */
-function earthAt({ barycentre, moon }: Table, jdTt: number): Earth {
-  return earthFrom(barycentre.at(jdTt), moon.covers(jdTt) ? moon.at(jdTt) : AT_ORIGIN);
-}
-
-/** What every body shares is worked out once. */
-function skyAt(table: Table, jdTt: number): Sky {
-  const orientation = orientationAt(jdTt);
-  let earth: Earth | undefined;
-  return {
-    orientation,
-    position(body, into = { longitude: 0, latitude: 0, declination: 0, speed: 0 }) {
-      if (body === 'moon' || body === 'trueNode') placeAsTabulated(table[body].at(jdTt), into);
-      else if (body === 'meanNode') placeMeanNode(jdTt, into);
-      else if (body === 'meanLilith') placeMeanLilith(jdTt, into);
-      else
-        placeAsSeen(
-          body === 'sun' ? AT_ORIGIN : table[body].at(jdTt),
-          (earth ??= earthAt(table, jdTt)),
-          into,
-        );
-
-      into.longitude = normalizeDeg(into.longitude + orientation.nutationDeg);
-      into.speed += orientation.nutationDegPerDay;
-      into.declination = declinationDeg(into.longitude, into.latitude, orientation);
-      return into;
-    },
-  };
 }
 
 export interface Ephemeris {
@@ -77,6 +57,33 @@ export interface Ephemeris {
 
 /** Opens the bytes of assets/data/ephemeris.bin. */
 export function openEphemeris(buffer: ArrayBuffer): Ephemeris {
-  const table = openTable(buffer);
-  return { at: (instant) => skyAt(table, instant.jdTt) };
+  const { barycentre, moon, trueNode, ...orbits } = openTable(buffer);
+  const placers = {
+    ...Object.fromEntries(Object.entries(orbits).map(([body, series]) => [body, orbiting(series)])),
+    sun: orbiting({ at: () => AT_ORIGIN }),
+    moon: tabulated(moon),
+    trueNode: tabulated(trueNode),
+    meanNode: placeMeanNode as Placer,
+    meanLilith: placeMeanLilith as Placer,
+  } as Record<EphemerisBody, Placer>;
+
+  return {
+    at({ jdTt }) {
+      const orientation = orientationAt(jdTt);
+      let knownEarth: Earth | undefined;
+      // Outside the Moon's years only Chiron is asked for, and the barycentre stands in: under 0.9″ off.
+      const earth = (): Earth =>
+        (knownEarth ??= earthFrom(barycentre.at(jdTt), moon.covers(jdTt) ? moon.at(jdTt) : AT_ORIGIN));
+      return {
+        orientation,
+        position(body, into = { longitude: 0, latitude: 0, declination: 0, speed: 0 }) {
+          placers[body](jdTt, into, earth);
+          into.longitude = normalizeDeg(into.longitude + orientation.nutationDeg);
+          into.speed += orientation.nutationDegPerDay;
+          into.declination = declinationDeg(into.longitude, into.latitude, orientation);
+          return into;
+        },
+      };
+    },
+  };
 }

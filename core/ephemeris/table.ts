@@ -36,14 +36,17 @@ type ComponentReader = (recordByte: number, time: number) => Reading;
 
 /** Clenshaw's recurrence and, at half size, its derivative's. Each call overwrites the reading of the last. */
 function componentReader(buffer: ArrayBuffer, header: SeriesHeader, index: number): ComponentReader {
-  const words = new Int32Array(buffer);
-  const shorts = new Int16Array(buffer);
-  const bytes = new Int8Array(buffer);
+  const views = {
+    words: new Int32Array(buffer),
+    shorts: new Int16Array(buffer),
+    bytes: new Int8Array(buffer),
+  };
   const { quantum, count32, count16, count8 } = header.components[index];
   const { start32, start16, start8 } = layOutRecord(header.components).starts[index];
   const reading: Reading = { value: NaN, slope: NaN };
 
   return (recordByte, time) => {
+    const { words, shorts, bytes } = views;
     const firstShort = count32 | 0;
     const firstByte = (count32 + count16) | 0;
     const wordBase = ((recordByte >> 2) + start32) | 0;

@@ -1,5 +1,5 @@
 /** Which house a longitude is in. Inside the polar circles cusps can run backwards, or out of order. */
-import { normalizeDeg, signedArcDeg } from '@/core/math/angles';
+import { normalizeDeg } from '@/core/math/angles';
 
 /** A point that rounding has left this far short of a cusp is on it. */
 const ON_CUSP_DEG = 1e-9;
@@ -12,16 +12,18 @@ export interface Arc {
 
 /** 1 where the houses follow the order of the signs, −1 where they run against it. */
 export function houseDirection(cusps: readonly number[]): 1 | -1 {
-  return signedArcDeg(cusps[0], cusps[3]) >= 0 ? 1 : -1;
+  const quadrantDeg = cusps[3] - cusps[0];
+  return quadrantDeg < -180 || (quadrantDeg >= 0 && quadrantDeg < 180) ? 1 : -1;
 }
 
 /** The house, 1 to 12, of the last cusp passed. */
 export function houseOf(longitude: number, cusps: readonly number[]): number {
   const direction = houseDirection(cusps);
+  const reachedDeg = direction * longitude + ON_CUSP_DEG;
   let house = 1;
-  let leastDeg = Infinity;
+  let leastDeg = 360;
   for (let index = 0; index < 12; index++) {
-    let pastDeg = direction * (longitude - cusps[index]) + ON_CUSP_DEG;
+    let pastDeg = reachedDeg - direction * cusps[index];
     if (pastDeg < 0) pastDeg += 360;
     if (pastDeg < leastDeg) {
       leastDeg = pastDeg;
