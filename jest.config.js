@@ -3,13 +3,14 @@ const { getIOSPreset, getAndroidPreset } = require('jest-expo/config');
 /** These ship only as ES modules. */
 const transformed = ['@exodus/bytes'];
 
-function onPhone(preset) {
+function onPhone(displayName, preset) {
   const { watchPlugins: _watchPlugins, ...settings } = preset;
   return {
     ...settings,
+    displayName,
     testMatch: ['<rootDir>/test/{screens,phone}/*.test.{ts,tsx}'],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', `(.pnpm|${transformed.join('|')}|`),
     ),
@@ -27,7 +28,7 @@ module.exports = {
       // A global is slow to reach from Jest's sandbox, and the core reaches for this one millions of times.
       sandboxInjectedGlobals: ['Math'],
     },
-    onPhone(getIOSPreset()),
-    onPhone(getAndroidPreset()),
+    onPhone('ios', getIOSPreset()),
+    onPhone('android', getAndroidPreset()),
   ],
 };

@@ -1,0 +1,23 @@
+import { dateOrderOf, decodeText, readChartFile } from '@/core/exchange/chartFile';
+import { atlas, zones } from '@/dev/node/bundledData';
+import { planImport } from '@/services/importPlan';
+
+import { utOfRecord } from './charts';
+
+/** The preview of a text, or of a file's bytes, as the import screen would make it. */
+export function previewOf(input, sources = {}, job = undefined) {
+  const { value: file, problem } = readChartFile(
+    typeof input === 'string' ? input : decodeText(new Uint8Array(input)),
+  );
+  expect(problem).toBeUndefined();
+  return planImport(
+    file,
+    { atlas, zones, existing: [], choices: new Map(), dateOrder: dateOrderOf(file).order, ...sources },
+    job,
+  );
+}
+
+export const namesAndUts = ({ additions }) =>
+  additions.map(({ content }) => `${content.name} ${utOfRecord(content)}`);
+export const linesAndCauses = ({ problems }) =>
+  problems.map(({ line, problem }) => `${line} ${problem.code}`);
