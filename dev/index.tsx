@@ -19,7 +19,12 @@ const common = commonServices();
 const samplesAsked = process.env.EXPO_PUBLIC_SAMPLE_CHARTS === '1';
 
 if (Platform.OS === 'web') {
-  const services = { ...common, ...browserDevice(), openLibrary: () => soleTab().then(common.openLibrary), capturePicture: skippingOtherDrawings(common.capturePicture) };
+  const services = {
+    ...common,
+    ...browserDevice(),
+    openLibrary: () => soleTab().then(common.openLibrary),
+    capturePicture: skippingOtherDrawings(common.capturePicture),
+  };
   startApp(
     samplesAsked || new URLSearchParams(location.search).has('samples') ? withSamples(services) : services,
   );

@@ -20,8 +20,7 @@ export const browserFiles: Files = {
   async writeTemporary({ name, extension, content }) {
     const fileName = safeFileName(name, extension);
     const download = once(async () => {
-      const data =
-        extension === 'png' ? await (await fetch(`data:;base64,${content}`)).blob() : content;
+      const data = extension === 'png' ? await (await fetch(`data:;base64,${content}`)).blob() : content;
       const href = URL.createObjectURL(new Blob([data], { type: MEDIA_TYPES[extension] }));
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       setTimeout(() => URL.revokeObjectURL(href), BANNER_MILLISECONDS);

@@ -103,7 +103,9 @@ export const ANSWERS = {
   wheel: request(chart, (asked) => {
     const inner = castChart(ephemeris, asked.ut, asked, { ...DEFAULTS, houseSystem: asked.system });
     const { rings, originDeg } = layOutWheel({ inner }, wheelSizeWithin(PHONE_WIDTH, Infinity));
-    return Object.fromEntries(rings[0].map(({ body, drawnDeg }) => [body, normalizeDeg(originDeg + drawnDeg)]));
+    return Object.fromEntries(
+      rings[0].map(({ body, drawnDeg }) => [body, normalizeDeg(originDeg + drawnDeg)]),
+    );
   }),
   places: request({ query: z.string() }, ({ query }) => atlas.search(query)),
   zone: request(

@@ -104,7 +104,10 @@ export function disc(radius: number, turn: 1 | -1 = 1): Outline {
 export function toPathData(outline: Outline): string {
   let pen: Point = [0, 0];
   let start = pen;
-  const tenths = mapPoints([...outline, { letter: 'M', points: [[0, 0]] }], ([x, y]) => [Math.round(x * 10), Math.round(y * 10)]);
+  const tenths = mapPoints([...outline, { letter: 'M', points: [[0, 0]] }], ([x, y]) => [
+    Math.round(x * 10),
+    Math.round(y * 10),
+  ]);
   const commands = tenths.map(({ letter, points }) => {
     const numbers = points.flatMap(([x, y]) => [(x - pen[0]) / 10, (y - pen[1]) / 10]);
     pen = points.at(-1) ?? start;
