@@ -17,6 +17,9 @@ const FONTS_IN_USE = [
   'NotoSerif_500Medium',
 ];
 
+/** expo-router's layouts import this on Android for native tabs, which the app does not use. */
+const ROUTER_FONT = 'MaterialSymbols_400Regular';
+
 interface Metadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
 }
@@ -44,7 +47,7 @@ execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArgume
 });
 
 const faults = Object.values(readJson<Record<string, { name: string; type: string }>>('assetmap.json'))
-  .filter(({ name, type }) => type === 'ttf' && !FONTS_IN_USE.includes(name))
+  .filter(({ name, type }) => type === 'ttf' && ![...FONTS_IN_USE, ROUTER_FONT].includes(name))
   .map(({ name }) => `the font ${name} is bundled but not used`);
 
 for (const [platform, { bundle, assets }] of Object.entries(
