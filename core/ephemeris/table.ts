@@ -32,32 +32,34 @@ interface Reading {
   slope: number;
 }
 
-type ComponentReader = (recordByte: number, time: number) => Reading;
+type ComponentReader = (recordWord: number, time: number) => Reading;
 
 /** Clenshaw's recurrence and, at half size, its derivative's. Each call overwrites the reading of the last. */
 function componentReader(buffer: ArrayBuffer, header: SeriesHeader, index: number): ComponentReader {
-  const views = {
-    words: new Int32Array(buffer),
-    shorts: new Int16Array(buffer),
-    bytes: new Int8Array(buffer),
-  };
+  const words = new Int32Array(buffer);
+  const shorts = new Int16Array(buffer);
+  const bytes = new Int8Array(buffer);
   const { quantum, count32, count16, count8 } = header.components[index];
   const { start32, start16, start8 } = layOutRecord(header.components).starts[index];
+  // `| 0` turns the header's floats into small integers, which index an array faster.
+  const firstShort = count32 | 0;
+  const firstByte = (count32 + count16) | 0;
+  const last = (firstByte + count8 - 1) | 0;
+  const wordStart = start32 | 0;
+  const shortStart = (start16 - firstShort) | 0;
+  const byteStart = (start8 - firstByte) | 0;
   const reading: Reading = { value: NaN, slope: NaN };
 
-  return (recordByte, time) => {
-    const { words, shorts, bytes } = views;
-    const firstShort = count32 | 0;
-    const firstByte = (count32 + count16) | 0;
-    const wordBase = ((recordByte >> 2) + start32) | 0;
-    const shortBase = ((recordByte >> 1) + start16 - firstShort) | 0;
-    const byteBase = (recordByte + start8 - firstByte) | 0;
+  return (recordWord, time) => {
+    const wordBase = recordWord + wordStart;
+    const shortBase = 2 * recordWord + shortStart;
+    const byteBase = 4 * recordWord + byteStart;
     const twice = 2 * time;
     let value = 0;
     let priorValue = 0;
     let slope = 0;
     let priorSlope = 0;
-    for (let k = (firstByte + count8 - 1) | 0; k >= 0; k--) {
+    for (let k = last; k >= 0; k--) {
       const coefficient =
         k >= firstByte ? bytes[byteBase + k] : k >= firstShort ? shorts[shortBase + k] : words[wordBase + k];
       const nextSlope = value + twice * slope - priorSlope;
@@ -93,10 +95,10 @@ function openSeries(buffer: ArrayBuffer, name: SeriesName, header: SeriesHeader)
       const segments = (jdTt - startJdTt) / segmentDays;
       const segment = segments | 0;
       const time = 2 * (segments - segment) - 1;
-      const recordByte = (byteOffset + segment * recordBytes) | 0;
-      const x = readX(recordByte, time);
-      const y = readY(recordByte, time);
-      const z = readZ(recordByte, time);
+      const recordWord = (byteOffset + segment * recordBytes) >> 2;
+      const x = readX(recordWord, time);
+      const y = readY(recordWord, time);
+      const z = readZ(recordWord, time);
       lastJdTt = jdTt;
       motion.x = x.value;
       motion.y = y.value;
