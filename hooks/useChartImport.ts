@@ -9,7 +9,7 @@ import type { AtlasPlace } from '@/core/atlas/place';
 import {
   type ChartFile,
   dateOrderOf,
-  decodeText,
+  readChartBytes,
   readChartFile,
   refuseSize,
 } from '@/core/exchange/chartFile';
@@ -101,9 +101,7 @@ export function useChartImport(): ChartImport {
     pickFile: () =>
       advance(async (job) => {
         const picked = await files.pick();
-        return picked
-          ? open(refuseSize(picked.size) ?? readChartFile(decodeText(await picked.bytes())), job)
-          : stage;
+        return picked ? open(refuseSize(picked.size) ?? readChartBytes(await picked.bytes()), job) : stage;
       }),
     readText: (text) => advance((job) => open(readChartFile(text), job)),
     chooseDateOrder: (file, dateOrder) =>

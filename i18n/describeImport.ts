@@ -48,7 +48,7 @@ export function describeNote(note: ImportNote): string {
       return t(note.aheadSeconds > 0 ? 'import.julianDayLater' : 'import.julianDayEarlier', {
         span: formatSpan(note.aheadSeconds),
       });
-    case 'rating':
-      return t('import.rating', { text: shortened(note.text, LONGEST_QUOTE) });
+    default:
+      return t(`import.cells.${note.kind}`, { text: shortened(note.text, LONGEST_QUOTE) });
   }
 }

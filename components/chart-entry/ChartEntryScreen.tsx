@@ -10,7 +10,7 @@ import { UnfinishedNotice } from '@/components/moment-form/UnfinishedNotice';
 import { WhenFields } from '@/components/moment-form/WhenFields';
 import { ZoneFields } from '@/components/moment-form/ZoneFields';
 import { Page } from '@/components/shell/Page';
-import { Halves, Panel, Scroller } from '@/components/ui';
+import { Halves, Panel, Scroller, useIsWide } from '@/components/ui';
 import { useSettings } from '@/contexts/settings';
 import { BLANK_MOMENT, draftOfMoment } from '@/core/entry/momentDraft';
 import { parseName, parseNotes, parseTags } from '@/core/parse/details';
@@ -25,6 +25,7 @@ import { type DetailsDraft, DetailsFields } from './DetailsFields';
 export function ChartEntryScreen({ chart }: { chart?: Chart }): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
+  const isWide = useIsWide();
   const { stamp, saveChart } = useLibraryWrites();
   const [origin] = useState(() => chart ?? { ...defaultView(settings), ...stamp() });
   const form = useMomentForm(() => (chart ? draftOfMoment(chart) : BLANK_MOMENT));
@@ -45,6 +46,9 @@ export function ChartEntryScreen({ chart }: { chart?: Chart }): ReactElement {
   const content = isComplete
     ? { ...moment, name: name.value, notes: notes.value, tags: tags.value, rating: details.rating }
     : null;
+
+  // In two columns the zone must still end next to Save, which confirms it.
+  const detailsFields = <DetailsFields details={details} onChange={change} />;
 
   return (
     <Page
@@ -73,11 +77,12 @@ export function ChartEntryScreen({ chart }: { chart?: Chart }): ReactElement {
                 insists={form.attempts > 0}
               />
               <WhenFields isBirth form={form} />
-              <PlaceFields form={form} />
+              {isWide && detailsFields}
             </>
             <>
+              <PlaceFields form={form} />
               <ZoneFields form={form} />
-              <DetailsFields details={details} onChange={change} />
+              {!isWide && detailsFields}
             </>
           </Halves>
         </Panel>

@@ -10,7 +10,6 @@ import {
   Column,
   listGutters,
   Notice,
-  RoundButton,
   Row,
   SearchField,
   StatusView,
@@ -20,6 +19,7 @@ import { useChangeSettings, useSettings } from '@/contexts/settings';
 import type { Chart } from '@/core/records/chart';
 import { CHART_ORDERS } from '@/core/records/settings';
 import { useChartPages, useTags } from '@/hooks/useLibraryQueries';
+import type { ChartFilter } from '@/services/library/charts';
 
 /** In screens' heights. The first page is short, and must not ask for the second before the user scrolls. */
 const LOAD_AHEAD = { firstPage: 1.2, later: 12 };
@@ -27,11 +27,13 @@ const FIRST_PAGE_AT_MOST = 50;
 
 interface Props {
   card(chart: Chart): ReactElement;
+  /** Stands under a list that has rows. */
+  footer?: (filter: ChartFilter) => ReactNode;
   /** Buttons for when the library is empty. */
   children?: ReactNode;
 }
 
-export function ChartBrowser({ card, children }: Props): ReactElement {
+export function ChartBrowser({ card, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { chartOrder } = useSettings();
   const changeSettings = useChangeSettings();
@@ -40,7 +42,8 @@ export function ChartBrowser({ card, children }: Props): ReactElement {
   const [chosenTag, setChosenTag] = useState<string>();
   const [isSorting, setSorting] = useState(false);
   const tag = tags.find((known) => known === chosenTag);
-  const pages = useChartPages({ search, tag, order: chartOrder });
+  const filter: ChartFilter = { search, tag, order: chartOrder };
+  const pages = useChartPages(filter);
 
   return (
     <Loaded query={pages}>
@@ -56,7 +59,12 @@ export function ChartBrowser({ card, children }: Props): ReactElement {
                 <Column grow>
                   <SearchField label={t('list.search')} value={search} onChangeText={setSearch} />
                 </Column>
-                <RoundButton icon="bar-chart" label={t('list.sort')} onPress={() => setSorting(true)} />
+                <Chip
+                  icon="arrow-down"
+                  label={t(`list.orderMarks.${chartOrder}`)}
+                  spoken={t('list.sortedBy', { order: t(`list.orders.${chartOrder}`) })}
+                  onPress={() => setSorting(true)}
+                />
               </Row>
               {tags.length > 0 && (
                 <Strip>
@@ -85,6 +93,7 @@ export function ChartBrowser({ card, children }: Props): ReactElement {
             ) : (
               <StatusView icon="search" title={t('list.noMatch')} text={t('list.noMatchText')} />
             )}
+            {records.length > 0 && footer?.(filter)}
             {isSorting && (
               <ChoiceSheet
                 label={t('list.sort')}

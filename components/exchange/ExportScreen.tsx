@@ -1,4 +1,4 @@
-/** Exports all charts, or the ticked ones, as AAF or CSV. */
+/** Exports the charts that are listed, or the ticked ones, as AAF or CSV. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import type { Chart } from '@/core/records/chart';
 import { useFailureReport } from '@/hooks/useFailureReport';
 import { useChartCount } from '@/hooks/useLibraryQueries';
 import { useTask } from '@/hooks/useTask';
+import type { ChartFilter } from '@/services/library/charts';
 
 const WRITERS = { aaf: writeAaf, csv: writeCsv };
 
@@ -25,18 +26,22 @@ export function ExportScreen(): ReactElement {
   const total = useChartCount() ?? 0;
   const [ticked, setTicked] = useState<string[]>([]);
 
-  const task = useTask(async (extension: keyof typeof WRITERS) => {
-    const chosen = (await charts.list()).records.filter(
-      ({ id }) => ticked.length === 0 || ticked.includes(id),
-    );
-    await (
-      await files.writeTemporary({
-        name: t('export.fileName'),
-        extension,
-        content: WRITERS[extension](chosen),
-      })
-    ).share();
-  }, useFailureReport());
+  const task = useTask(
+    async ({ extension, filter }: { extension: keyof typeof WRITERS; filter: ChartFilter }) => {
+      const chosen =
+        ticked.length > 0
+          ? (await charts.list()).records.filter(({ id }) => ticked.includes(id))
+          : (await charts.list(filter)).records;
+      await (
+        await files.writeTemporary({
+          name: t('export.fileName'),
+          extension,
+          content: WRITERS[extension](chosen),
+        })
+      ).share();
+    },
+    useFailureReport(),
+  );
 
   const card = (chart: Chart): ReactElement => {
     const isTicked = ticked.includes(chart.id);
@@ -51,26 +56,27 @@ export function ExportScreen(): ReactElement {
       />
     );
   };
+  const footer = (filter: ChartFilter): ReactElement => {
+    const listed = filter.search || filter.tag ? t('export.shown') : t('export.all', { count: total });
+    return (
+      <Row style={listGutters}>
+        <Copy grow aria-live="polite">
+          {ticked.length > 0 ? t('export.some', { count: ticked.length }) : listed}
+        </Copy>
+        {keysOf(WRITERS).map((extension) => (
+          <PillButton
+            key={extension}
+            label={t(`glossary.${extension}.mark`)}
+            disabled={task.isRunning}
+            onPress={() => task.run({ extension, filter })}
+          />
+        ))}
+      </Row>
+    );
+  };
   return (
     <Page title={t('export.title')} terms={['aaf', 'csv']}>
-      <ChartBrowser card={card} />
-      {total > 0 && (
-        <Row style={listGutters}>
-          <Copy grow aria-live="polite">
-            {ticked.length > 0
-              ? t('export.some', { count: ticked.length })
-              : t('export.all', { count: total })}
-          </Copy>
-          {keysOf(WRITERS).map((format) => (
-            <PillButton
-              key={format}
-              label={t(`glossary.${format}.mark`)}
-              disabled={task.isRunning}
-              onPress={() => task.run(format)}
-            />
-          ))}
-        </Row>
-      )}
+      <ChartBrowser card={card} footer={footer} />
     </Page>
   );
 }

@@ -26,6 +26,8 @@ import { describeLineProblem, describeNote } from '@/i18n/describeImport';
 import { describeWhen, dotted, formatCoordinates, formatUtcOffset, listOf } from '@/i18n/format';
 import { space } from '@/theme';
 
+const MOST_EXAMPLES = 3;
+
 interface PlaceQuestion {
   line: number;
   places: AtlasPlace[];
@@ -94,6 +96,7 @@ export function ImportPreview({ preview, flow }: { preview: Preview; flow: Chart
     </View>
   );
   const ignored = file.ignoredColumns ?? [];
+  const legacy = (file.legacyNames ?? []).slice(0, MOST_EXAMPLES).map((name) => `“${name}”`);
 
   return (
     <>
@@ -112,12 +115,15 @@ export function ImportPreview({ preview, flow }: { preview: Preview; flow: Chart
         topKey={chosen}
         renderItem={row}
         ListHeaderComponent={
-          <Copy variant="caption" tone="muted" style={styles.note}>
-            {[
-              t(`import.groupNotes.${chosen}`),
-              ignored.length > 0 ? t('import.ignored', { columns: listOf(ignored) }) : '',
-            ].join(' ')}
-          </Copy>
+          <Column gap="sm" style={styles.note}>
+            {legacy.length > 0 && (
+              <Notice kind="warning" text={t('import.legacyText', { names: listOf(legacy) })} />
+            )}
+            {ignored.length > 0 && <Notice text={t('import.ignored', { columns: listOf(ignored) })} />}
+            <Copy variant="caption" tone="muted">
+              {t(`import.groupNotes.${chosen}`)}
+            </Copy>
+          </Column>
         }
       />
       <Row wrap style={[listGutters, styles.buttons]}>
@@ -147,6 +153,6 @@ export function ImportPreview({ preview, flow }: { preview: Preview; flow: Chart
 
 const styles = StyleSheet.create({
   card: { margin: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
-  note: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+  note: { paddingHorizontal: space.xs, paddingBottom: space.xs },
   buttons: { justifyContent: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeaveGuard } from '@/components/shell/LeaveGuard';
 import { Page } from '@/components/shell/Page';
 import { Bar, Copy, Field, Halves, Notice, Panel, PillButton, Scroller, StatusView } from '@/components/ui';
 import { DATE_ORDERS, parseDayNumber } from '@/core/parse/date';
@@ -11,9 +12,14 @@ import { formatDate } from '@/i18n/format';
 
 import { ImportPreview } from './ImportPreview';
 
-function ImportBody({ flow }: { flow: ChartImport }): ReactElement {
+interface Props {
+  flow: ChartImport;
+  pasted: string;
+  onPaste(text: string): void;
+}
+
+function ImportBody({ flow, pasted, onPaste }: Props): ReactElement {
   const { t } = useTranslation();
-  const [pasted, setPasted] = useState('');
   const { stage, progress, error } = flow;
 
   if (progress !== null) {
@@ -45,7 +51,7 @@ function ImportBody({ flow }: { flow: ChartImport }): ReactElement {
                 label={t('import.pasteLabel')}
                 hint={t('import.pasteHint')}
                 value={pasted}
-                onChangeText={setPasted}
+                onChangeText={onPaste}
               />
               <PillButton
                 kind="secondary"
@@ -79,7 +85,14 @@ function ImportBody({ flow }: { flow: ChartImport }): ReactElement {
       return (
         <StatusView icon="check" title={t('import.done', { count: stage.count })}>
           <PillButton label={t('missing.home')} onPress={() => router.dismissTo('/')} />
-          <PillButton kind="secondary" label={t('import.more')} onPress={flow.restart} />
+          <PillButton
+            kind="secondary"
+            label={t('import.more')}
+            onPress={() => {
+              onPaste('');
+              flow.restart();
+            }}
+          />
         </StatusView>
       );
   }
@@ -87,9 +100,13 @@ function ImportBody({ flow }: { flow: ChartImport }): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
+  const flow = useChartImport();
+  const [pasted, setPasted] = useState('');
+  const { name } = flow.stage;
   return (
     <Page title={t('import.title')} terms={['aaf', 'quickChart', 'csv', 'universalTime']}>
-      <ImportBody flow={useChartImport()} />
+      <ImportBody flow={flow} pasted={pasted} onPaste={setPasted} />
+      <LeaveGuard isActive={name === 'preview' || (name !== 'done' && pasted !== '')} />
     </Page>
   );
 }

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Copy, Tappable } from '@/components/ui';
 import { withCoordinates } from '@/core/entry/momentEdits';
-import { type Axis, flipHemisphere } from '@/core/parse/coordinates';
+import { coordinateTexts } from '@/core/entry/placeDraft';
+import { type Axis, flipHemisphere, parseCoordinatePair } from '@/core/parse/coordinates';
 import type { MomentForm } from '@/hooks/useMomentForm';
 import { formatCoordinate, hemisphereOf } from '@/i18n/format';
 
 import { ParsedField } from './ParsedField';
+
+const PAIR = /\d\.\d+.+\d\.\d{2}/;
 
 export function CoordinateField({
   form: { draft, setDraft, reading, attempts },
@@ -19,8 +22,12 @@ export function CoordinateField({
   const { t } = useTranslation();
   const text = draft[`${axis}Text`];
   const { value, problem } = reading[axis];
-  const change = (changed: string): void =>
-    setDraft((old) => withCoordinates(old, { [`${axis}Text`]: changed }));
+  const change = (changed: string): void => {
+    // A pasted “lat, lon” fills both fields.
+    const isPasted = Math.abs(changed.length - text.length) > 1;
+    const pair = isPasted && PAIR.test(changed) ? parseCoordinatePair(changed).value : undefined;
+    setDraft((old) => withCoordinates(old, pair ? coordinateTexts(pair) : { [`${axis}Text`]: changed }));
+  };
   return (
     <ParsedField
       label={t(`entry.${axis}.label`)}

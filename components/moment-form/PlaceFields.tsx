@@ -2,18 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AtlasRow } from '@/components/places/AtlasRow';
 import { PlaceSources } from '@/components/places/PlaceSources';
-import { Panel, Revealed, Row } from '@/components/ui';
+import { type Action, ItemRow, Notice, Panel, Revealed, Row } from '@/components/ui';
+import { isSearchable } from '@/core/atlas/query';
 import { withPlace } from '@/core/entry/momentEdits';
-import type { ChosenPlace } from '@/core/entry/placeDraft';
-import { useAtlasSearch } from '@/hooks/useAtlas';
+import { type ChosenPlace, coordinatesOf } from '@/core/entry/placeDraft';
 import type { MomentForm } from '@/hooks/useMomentForm';
+import { usePlaceSuggestions } from '@/hooks/usePlaceSuggestions';
 
 import { CoordinateField } from './CoordinateField';
 import { ParsedField } from './ParsedField';
 
-const MOST_SUGGESTIONS = 4;
 const COORDINATE_WIDTH = 150;
 
 export function PlaceFields({ form }: { form: MomentForm }): ReactElement {
@@ -21,15 +20,20 @@ export function PlaceFields({ form }: { form: MomentForm }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { draft, setDraft, reading, attempts } = form;
   const [typed, setTyped] = useState<string | null>(null);
-  const matches = useAtlasSearch(typed ?? '', typed !== null).data ?? [];
-  const suggestions = typed ? matches.slice(0, MOST_SUGGESTIONS) : [];
+  const { suggestions, isCurrent } = usePlaceSuggestions(typed);
+  const isLooking = isSearchable(typed ?? '') && !coordinatesOf(draft);
 
   const choose = (place: ChosenPlace): void => {
-    // A name that the user has typed for a point is kept.
-    const keepsName = Boolean(typed) && !place.zone && !place.clock;
-    setDraft((old) => withPlace(old, keepsName ? { ...place, name: old.placeName } : place));
+    setDraft((old) => withPlace(old, place));
     setTyped(null);
     Keyboard.dismiss();
+  };
+  const keep: Action = {
+    label: t('place.keep'),
+    onPress: () => {
+      setDraft((old) => ({ ...old, locatedAs: '' }));
+      setTyped(null);
+    },
   };
 
   return (
@@ -44,15 +48,24 @@ export function PlaceFields({ form }: { form: MomentForm }): ReactElement {
           setTyped(placeName);
           setDraft((old) => ({ ...old, placeName }));
         }}
+        onSubmitEditing={() => isLooking && isCurrent && suggestions[0] && choose(suggestions[0].place)}
         problem={reading.placeName.problem}
         insists={attempts > 0}
+        hint={isLooking ? t(suggestions.length > 0 || !isCurrent ? 'place.choose' : 'place.none') : undefined}
       />
       {suggestions.length > 0 && (
         <Panel flush>
-          {suggestions.map((place) => (
-            <AtlasRow key={place.id} place={place} onChoose={choose} />
+          {suggestions.map(({ id, title, detail, place }) => (
+            <ItemRow key={id} title={title} lines={[detail]} onPress={() => choose(place)} />
           ))}
         </Panel>
+      )}
+      {reading.isRenamed && (
+        <Notice
+          kind={attempts > 0 ? 'error' : 'warning'}
+          text={t('place.renamed', { place: draft.locatedAs })}
+          actions={[keep]}
+        />
       )}
       <PlaceSources query={typed ?? ''} draft={draft} onChoose={choose} />
       <Row wrap gap="md" style={styles.coordinates}>

@@ -18,7 +18,7 @@ export function UnfinishedNotice({
     ...others,
     [t('entry.date')]: reading.date.problem,
     [t('entry.time')]: reading.time.problem,
-    [t('entry.place')]: reading.placeName.problem,
+    [t('entry.place')]: reading.placeName.problem ?? reading.isRenamed,
     [t('entry.latitude.label')]: reading.latitude.problem,
     [t('entry.longitude.label')]: reading.longitude.problem,
     [t('zone.label')]: reading.clock.problem,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, Column, ListRow, Row } from '@/components/ui';
 import { withWhen } from '@/core/entry/momentEdits';
-import { DATE_ORDERS, parseDayNumber } from '@/core/parse/date';
+import { DATE_ORDERS, parseDate, parseDayNumber } from '@/core/parse/date';
 import { NOON } from '@/core/records/chart';
 import { shortTime } from '@/core/text/figures';
 import { isoDateOfDay } from '@/core/time/calendar';
@@ -26,7 +26,8 @@ export function WhenFields({
   const { t } = useTranslation();
   const { dateText, timeText, oldStyle, timeKnown } = draft;
   const change = (changed: Parameters<typeof withWhen>[1]): void => setDraft((old) => withWhen(old, changed));
-  const picked = { date: reading.date.value ?? PICKER_START, time: reading.time.value ?? NOON };
+  // The picker shows and sets the date as it is written, Old Style or not.
+  const picked = { date: parseDate(dateText).value ?? PICKER_START, time: reading.time.value ?? NOON };
   const isAmbiguous = reading.date.problem?.code === 'dateAmbiguous';
   const readings = isAmbiguous
     ? DATE_ORDERS.flatMap((order) => parseDayNumber(dateText, { order }).value ?? []).map(isoDateOfDay)
@@ -47,11 +48,7 @@ export function WhenFields({
             : t('entry.readAs', { value: describeDate({ localDate: reading.date.value, oldStyle }) })
         }
         trailing={
-          <PickerButton
-            mode="date"
-            value={picked}
-            onPick={({ date }) => change({ dateText: date, oldStyle: false })}
-          />
+          <PickerButton mode="date" value={picked} onPick={({ date }) => change({ dateText: date })} />
         }
       />
       {isAmbiguous && (

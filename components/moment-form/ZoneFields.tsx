@@ -33,7 +33,7 @@ function Result({
     t(ut.date === date.value ? 'zone.result' : 'zone.resultOn', { time: ut.time, date: formatDate(ut.date) });
   return (
     <Copy variant="strong" tone="accent" centred aria-live="polite" style={styles.result}>
-      {[describeClock(clock.value, longitude.value), result].filter(Boolean).join(' → ')}
+      {[describeClock(clock.value, longitude.value), result].filter(Boolean).join(' →\u00a0')}
     </Copy>
   );
 }
@@ -48,8 +48,9 @@ export function ZoneFields({
 }): ReactElement {
   const { t } = useTranslation();
   const { setDraft, reading, attempts } = form;
-  const { shownClock, clock } = reading;
-  const type = (text: string): void => setDraft((old) => withZoneText(old, shownClock, text));
+  const { shownClock, clock, proposal } = reading;
+  const type = (text: string): void =>
+    setDraft((old) => withZoneText(old, shownClock, text, proposal?.clocks[0]));
   const isConverted = clock.value && isInternetOffset(shownClock.zoneText);
   return (
     <Column gap="sm">

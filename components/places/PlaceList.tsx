@@ -18,7 +18,7 @@ import { plainClock } from '@/core/time/clock';
 import { usePlaces } from '@/hooks/useLibraryQueries';
 import { describeClock, formatCoordinates } from '@/i18n/format';
 
-const SOURCE_ICONS = { atlas: 'star', gps: 'crosshair', map: 'map', manual: 'edit-2' } as const;
+const SOURCE_ICONS = { atlas: 'star', gps: 'crosshair', map: 'map', manual: 'map-pin' } as const;
 
 interface Props {
   onPress(place: PersonalPlace): void;

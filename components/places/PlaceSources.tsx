@@ -5,12 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { ButtonBar, Notice, Sheet } from '@/components/ui';
 import { useServices } from '@/contexts/services';
-import {
-  chosenFromPersonal,
-  type ChosenPlace,
-  coordinatesOf,
-  type CoordinateTexts,
-} from '@/core/entry/placeDraft';
+import type { MomentDraft } from '@/core/entry/momentDraft';
+import { chosenFromPersonal, type ChosenPlace, coordinatesOf } from '@/core/entry/placeDraft';
 import { usePointNaming } from '@/hooks/useAtlas';
 import { useTask } from '@/hooks/useTask';
 import type { LocationResult } from '@/services/location';
@@ -20,13 +16,16 @@ import { AtlasSheet } from './AtlasSheet';
 import { MapSheet } from './MapSheet';
 import { PlaceList } from './PlaceList';
 
+/** About a minute of arc, which can move the angles by as much. */
+const ROUGH_METRES = 2000;
+
 function GpsNotice({ result }: { result: LocationResult }): ReactElement {
   const { t } = useTranslation();
   if (result.outcome !== 'found') return <Notice kind="error" text={t(`gps.${result.outcome}`)} />;
   const { accuracyMetres } = result;
   return (
     <Notice
-      kind="success"
+      kind={accuracyMetres !== null && accuracyMetres > ROUGH_METRES ? 'warning' : 'success'}
       text={
         accuracyMetres === null ? t('gps.noAccuracy') : t('gps.found', { metres: Math.ceil(accuracyMetres) })
       }
@@ -37,7 +36,7 @@ function GpsNotice({ result }: { result: LocationResult }): ReactElement {
 interface Props {
   /** What the user has typed as the place's name. */
   query: string;
-  draft: CoordinateTexts;
+  draft: MomentDraft;
   onChoose(place: ChosenPlace): void;
 }
 
@@ -80,7 +79,9 @@ export function PlaceSources({ query, draft, onChoose }: Props): ReactElement {
         ]}
       />
       {gps.isRunning && <Notice text={t('gps.reading')} />}
-      {gps.result && <GpsNotice result={gps.result} />}
+      {gps.result && (gps.result.outcome !== 'found' || draft.source === 'gps') && (
+        <GpsNotice result={gps.result} />
+      )}
       {sheet === 'atlas' && <AtlasSheet initialQuery={query} onChoose={choose} onClose={onClose} />}
       {sheet === 'map' && <MapSheet start={coordinatesOf(draft)} onChoose={choose} onClose={onClose} />}
       {sheet === 'personal' && (

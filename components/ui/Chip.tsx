@@ -12,6 +12,8 @@ import { Row } from './Layout';
 import { Tappable } from './Tappable';
 
 interface ChipProps extends Action {
+  /** Where the label alone does not say what the chip does. */
+  spoken?: string;
   icon?: IconName;
   glyph?: SymbolName;
   /** Makes the chip a choice rather than a button. */
@@ -19,12 +21,20 @@ interface ChipProps extends Action {
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, icon, glyph, checked, disabled }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  spoken = label,
+  onPress,
+  icon,
+  glyph,
+  checked,
+  disabled,
+}: ChipProps): ReactElement {
   const tone = checked ? 'accent' : 'text';
   return (
     <Tappable
       role={checked === undefined ? 'button' : 'checkbox'}
-      aria-label={label}
+      aria-label={spoken}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}

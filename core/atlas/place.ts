@@ -31,3 +31,8 @@ export function regionOf({ county, admin1, country }: AtlasPlace): string {
 export function fullNameOf({ name, admin1, countryCode }: AtlasPlace): string {
   return unique([name, admin1, countryCode].filter(Boolean)).join(', ');
 }
+
+/** Whether a name ends as `fullNameOf` ends it, in a country code. */
+export function isAtlasName(name: string): boolean {
+  return /, [A-Z]{2}$/.test(name);
+}

@@ -59,7 +59,7 @@ export function readingsOf(query: string): Reading[] {
     marked: false,
   }));
   return [
-    { name: parts.join(' '), qualifiers: [], marked: false },
+    { name: parts.join(' '), qualifiers: [], marked: rest.length > 0 },
     // A name may have a comma or a bracket of its own.
     ...rest.slice(0, 2).map((_, index) => ({
       name: parts.slice(0, index + 1).join(' '),

@@ -10,8 +10,8 @@ import { type CoordinateTexts, coordinateTexts } from './placeDraft';
 
 /** A clock that the proposal no longer overwrites. */
 export interface OwnClock extends ClockDraft {
-  /** A personal place's clock gives way to the next place chosen. */
-  setBy: 'user' | 'place';
+  /** A personal place's clock gives way to the next place chosen. A flag set before any zone takes the proposed zone. */
+  setBy: 'user' | 'place' | 'flag';
   /** Until the flag has been chosen, a question about it still needs an answer. */
   flagChosen: boolean;
 }
@@ -22,6 +22,8 @@ export interface MomentDraft extends CoordinateTexts {
   timeText: string;
   timeKnown: boolean;
   placeName: string;
+  /** The name that the coordinates came with, until the user sets or confirms them. */
+  locatedAs: string;
   source: PlaceSource;
   /** The zone whose history is proposed: an atlas place's, or a guess that the user has accepted. */
   zone: ZoneRef | null;
@@ -36,6 +38,7 @@ export const BLANK_MOMENT: MomentDraft = {
   timeText: '',
   timeKnown: true,
   placeName: '',
+  locatedAs: '',
   source: 'manual',
   latitudeText: '',
   longitudeText: '',
@@ -52,6 +55,7 @@ export function draftOfMoment(moment: Moment): MomentDraft {
     timeText: moment.timeKnown ? shortTime(moment.localTime) : '',
     timeKnown: moment.timeKnown,
     placeName: moment.placeName,
+    locatedAs: moment.placeName,
     source: 'manual',
     ...coordinateTexts(moment),
     zone: moment.timezoneId ? { timezoneId: moment.timezoneId } : null,

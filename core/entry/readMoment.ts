@@ -6,12 +6,13 @@ import { parsePlaceName } from '@/core/parse/details';
 import type { Parsed } from '@/core/parse/parsed';
 import { parseTime } from '@/core/parse/time';
 import { type Moment, NOON } from '@/core/records/chart';
+import { foldWords } from '@/core/text/fold';
 import type { DateTime } from '@/core/time/calendar';
-import { type Clock, unixSecondsAt, utcOffsetSeconds } from '@/core/time/clock';
+import { type Clock, standardOffsetSeconds, unixSecondsAt, utcOffsetSeconds } from '@/core/time/clock';
 import type { ZoneGuess, ZoneLookup, ZoneProposal } from '@/core/zones/zoneLookup';
 
 import { BLANK_CLOCK, type ClockDraft, clockOfDraft, draftOfClock } from './clockDraft';
-import type { MomentDraft } from './momentDraft';
+import type { MomentDraft, OwnClock } from './momentDraft';
 import { coordinatesOf } from './placeDraft';
 
 export interface MomentReading {
@@ -20,6 +21,8 @@ export interface MomentReading {
   placeName: Parsed<string>;
   latitude: Parsed<number>;
   longitude: Parsed<number>;
+  /** The place has a new name but its old coordinates, which the user has to confirm or replace. */
+  isRenamed: boolean;
   /** What the zone controls show. */
   shownClock: ClockDraft;
   clock: Parsed<Clock>;
@@ -30,7 +33,7 @@ export interface MomentReading {
   /** The proposal's question has to be answered before the moment is known. */
   awaitsAnswer: boolean;
   /** How the user's own clock differs from the proposal, if it does. */
-  disagreement: 'sign' | 'offset' | null;
+  disagreement: 'sign' | 'dstTwice' | 'offset' | null;
   unixSeconds: number | null;
   moment: Moment | null;
 }
@@ -51,7 +54,17 @@ function disagreementWith(proposals: ZoneProposal[], own: Clock): MomentReading[
   const clocks = proposals.flatMap((proposal) => proposal.clocks);
   if (clocks.length === 0 || clocks.some((clock) => utcOffsetSeconds(clock) === utcOffsetSeconds(own)))
     return null;
+  if (clocks[0].dst && standardOffsetSeconds(own) === utcOffsetSeconds(clocks[0])) return 'dstTwice';
   return own.tzOffsetAstro !== 0 && own.tzOffsetAstro === -clocks[0].tzOffsetAstro ? 'sign' : 'offset';
+}
+
+function namesAnotherPlace({ placeName, locatedAs }: MomentDraft): boolean {
+  return placeName.trim() !== '' && !foldWords(placeName).includes(foldWords(locatedAs.split(',')[0]));
+}
+
+function currentClock(own: OwnClock | null, followed: ClockDraft | null): ClockDraft {
+  if (own?.setBy !== 'flag' || !followed) return own ?? followed ?? BLANK_CLOCK;
+  return { ...followed, dst: own.dst, dstCorrectionSeconds: own.dst ? followed.dstCorrectionSeconds : 0 };
 }
 
 export function readMoment(draft: MomentDraft, zones: ZoneLookup): MomentReading {
@@ -70,7 +83,7 @@ export function readMoment(draft: MomentDraft, zones: ZoneLookup): MomentReading
   const followed = zone && proposal ? draftOfClock(proposal.clocks[answer ?? 0] ?? proposal.clocks[0]) : null;
   const awaitsAnswer =
     Boolean(proposal?.question) && (ownClock ? !ownClock.flagChosen : followed !== null && answer === null);
-  const current = ownClock ?? followed ?? BLANK_CLOCK;
+  const current = currentClock(ownClock, followed);
   const shownClock = awaitsAnswer ? { ...current, dst: null, dstCorrectionSeconds: 0 } : current;
   const clock = clockOfDraft(shownClock);
   const proposals = guess?.proposals ?? (proposal ? [proposal] : []);
@@ -81,6 +94,7 @@ export function readMoment(draft: MomentDraft, zones: ZoneLookup): MomentReading
     placeName,
     latitude: parseCoordinate(draft.latitudeText, 'latitude'),
     longitude: parseCoordinate(draft.longitudeText, 'longitude'),
+    isRenamed: namesAnotherPlace(draft),
     shownClock,
     clock,
     proposal,
@@ -93,7 +107,7 @@ export function readMoment(draft: MomentDraft, zones: ZoneLookup): MomentReading
   if (date.problem || time.problem || clock.problem || awaitsAnswer) return reading;
 
   const unixSeconds = unixSecondsAt({ date: date.value, time: time.value }, clock.value);
-  if (!place || placeName.problem) return { ...reading, unixSeconds };
+  if (!place || placeName.problem || reading.isRenamed) return { ...reading, unixSeconds };
   const when = { localDate: date.value, localTime: time.value, timeKnown, oldStyle, ...clock.value };
   return {
     ...reading,

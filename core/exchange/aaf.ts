@@ -36,7 +36,9 @@ function readOffset(offsetText: string, timeType: string): Parsed<StatedOffset |
     };
   const saving = SAVINGS.get(timeType || '0');
   if (saving === undefined) return refuse('aafTimeType');
-  return { value: standard && { kind: 'total', seconds: standard.value + saving, savingSeconds: saving } };
+  if (!standard)
+    return { value: ['', 'm'].includes(timeType) ? undefined : { kind: 'saving', seconds: saving } };
+  return { value: { kind: 'total', seconds: standard.value + saving, savingSeconds: saving } };
 }
 
 function readRecord([first, ...rest]: Chunk[]): Entry {

@@ -1,5 +1,5 @@
 /** Recognises a file's format by its content, and reads its records. */
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import isUtf8 from 'isutf8';
 
 import { unique } from '@/core/collections';
@@ -16,6 +16,8 @@ export interface ChartFile {
   format: 'aaf' | 'quickChart' | 'csv';
   entries: Entry[];
   ignoredColumns?: string[];
+  /** In a file that is not Unicode: names whose letters depend on its being Windows-1252. */
+  legacyNames?: string[];
 }
 
 /** A byte order mark, UTF-16's included, overrides the encoding named. */
@@ -48,6 +50,13 @@ export function readChartFile(text: string): Parsed<ChartFile> {
   if (file.problem) return file;
   const { length } = file.value.entries;
   return length === 0 ? refuse('fileEmpty') : length > MAX_IMPORT_CHARTS ? refuse('tooManyCharts') : file;
+}
+
+export function readChartBytes(bytes: Uint8Array): Parsed<ChartFile> {
+  const file = readChartFile(decodeText(bytes));
+  if (file.problem || getBOMEncoding(bytes) || isUtf8(bytes)) return file;
+  const names = file.value.entries.flatMap((entry) => (isProblem(entry) ? [] : [entry.name, entry.place]));
+  return { value: { ...file.value, legacyNames: unique(names.filter((name) => /[^ -~]/.test(name))) } };
 }
 
 /** The whole date column settles day-first or month-first. If it cannot, `openDate` is one that depends on the answer. */

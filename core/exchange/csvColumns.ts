@@ -16,7 +16,10 @@ export const HEADERS = {
   tags: ['tags', 'tag'],
   rating: ['rodden rating', 'rodden', 'rating'],
   saving: ['dst included'],
-  timezoneId: ['zone id'],
+  timezoneId: ['zone id', 'time zone', 'zone', 'tz'],
+  firstName: ['first name', 'given name', 'forename'],
+  surname: ['last name', 'surname', 'family name'],
+  meridiem: ['am/pm'],
   region: ['region', 'state', 'province'],
   country: ['country'],
 };

@@ -7,8 +7,16 @@ export const MAX_IMPORT_CHARTS = 50_000;
 /** In seconds ahead of Greenwich. */
 export type StatedOffset =
   | { kind: 'total'; seconds: number; savingSeconds?: number }
+  /** Only whether DST was in force. The zone table gives the standard offset. */
+  | { kind: 'saving'; seconds: number }
   /** The longitude's own time. `nearSeconds` is the file's figure for it, and `isExact` says that has seconds. */
   | { kind: 'localMean'; nearSeconds?: number; isExact?: boolean };
+
+/** A cell that was left out, or that could be read another way. */
+export interface CellDoubt {
+  kind: 'rating' | 'midnight' | 'dayFraction' | 'zoneName';
+  text: string;
+}
 
 export interface RawRecord {
   /** Counted from 1. */
@@ -27,6 +35,7 @@ export interface RawRecord {
   notes?: string;
   tags?: string;
   rating?: string;
+  doubts?: CellDoubt[];
 }
 
 export interface LineProblem {

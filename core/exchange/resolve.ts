@@ -1,6 +1,6 @@
 /** Turns a raw record into a chart, taking what it lacks from the atlas and the zone table, and saying so. */
-import type { AtlasPlace, PlaceMatches } from '@/core/atlas/place';
-import type { Coordinates } from '@/core/math/globe';
+import { type AtlasPlace, fullNameOf, type PlaceMatches } from '@/core/atlas/place';
+import { type Coordinates, distanceKm } from '@/core/math/globe';
 import { parseCoordinates } from '@/core/parse/coordinates';
 import { type DateOrder, parseDate } from '@/core/parse/date';
 import { parseName, parseNotes, parsePlaceName, parseTags } from '@/core/parse/details';
@@ -10,15 +10,15 @@ import { type ChartContent, NOON, RODDEN_RATINGS, unixSecondsOfMoment } from '@/
 import { unixSecondsOf } from '@/core/time/instant';
 import type { ZoneLookup, ZoneRef } from '@/core/zones/zoneLookup';
 
-import type { LineProblem, RawRecord } from './records';
+import type { CellDoubt, LineProblem, RawRecord } from './records';
 import { type ClockNote, resolveClock } from './resolveClock';
 
 /** What the app chose, or doubts, for the user to see before anything is stored. */
 export type ImportNote =
   | ClockNote
-  | { kind: 'place'; chosen: AtlasPlace; matches: PlaceMatches }
+  | { kind: 'place'; chosen: AtlasPlace; matches: PlaceMatches; isSettled: boolean }
   | { kind: 'julianDay'; aheadSeconds: number }
-  | { kind: 'rating'; text: string };
+  | CellDoubt;
 
 export interface ImportedChart {
   line: number;
@@ -36,12 +36,16 @@ export interface ImportContext {
 }
 
 const JULIAN_DAY_SLACK_SECONDS = 60;
-/** The replacement character, or UTF-8's accented letters read as Windows-1252. */
-const GARBLED = /\ufffd|[ÂÃ][\u0080-\u00bf]|[a-z][ÃÄÅ][\u0080-\u00bf\u0152-\u0192\u2013-\u2122]/;
+/** London and the City of London are one birthplace. */
+const SAME_TOWN_KM = 5;
+/** What Windows-1252 makes of the bytes that follow a character's first in UTF-8. */
+const FOLLOWER = '[\\u0080-\\u00bf€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
+/** The replacement character, or UTF-8 read as Windows-1252. */
+const GARBLED = new RegExp(`\\ufffd|[ÂÃÄÅÎÐ]${FOLLOWER}|â€|[ã-é]${FOLLOWER}{2}[ã-é]`);
 
 /** Whether a note needs the user's eye, rather than only saying what was looked up. */
 export function isDoubt(note: ImportNote): boolean {
-  if (note.kind === 'place') return note.matches.loose || note.matches.places.length > 1;
+  if (note.kind === 'place') return !note.isSettled;
   if (note.kind !== 'offsetChosen') return true;
   const { question, skipped, doubts } = note.proposal;
   return note.isGuess || skipped || question !== null || doubts.length > 0;
@@ -62,12 +66,15 @@ function locate(record: RawRecord, { matches, choices }: ImportContext): Parsed<
     const chosen = choices.get(record.line) ?? found?.places[0];
     if (!found || !chosen) return refuse(record.place ? 'placeNotFound' : 'placeMissing');
     const { latitude, longitude, timezoneId, countryCode } = chosen;
+    const isSettled =
+      choices.has(record.line) ||
+      (!found.loose && found.places.every((other) => distanceKm(other, chosen) < SAME_TOWN_KM));
     return {
       value: {
         latitude,
         longitude,
         zone: { timezoneId, countryCode },
-        notes: [{ kind: 'place', chosen, matches: found }],
+        notes: [{ kind: 'place', chosen, matches: found, isSettled }],
       },
     };
   }
@@ -91,7 +98,8 @@ export function resolveRecord(record: RawRecord, context: ImportContext): Import
   if (date.problem) return fault(date.problem, record.date);
   const time = parseTime(record.time || NOON);
   if (time.problem) return fault(time.problem, record.time);
-  const placeName = parsePlaceName(record.place);
+  const picked = context.choices.get(line);
+  const placeName = parsePlaceName(picked ? fullNameOf(picked) : record.place);
   if (placeName.problem) return fault(placeName.problem, record.place);
   const remarks = parseNotes(record.notes ?? '');
   if (remarks.problem) return fault(remarks.problem);
@@ -123,7 +131,7 @@ export function resolveRecord(record: RawRecord, context: ImportContext): Import
     tags: tags.value,
     rating: RODDEN_RATINGS.find((rating) => rating === record.rating?.trim().toUpperCase()),
   };
-  const notes = [...place.value.notes, ...kept.notes];
+  const notes = [...(record.doubts ?? []), ...place.value.notes, ...kept.notes];
   if (record.rating && !content.rating) notes.push({ kind: 'rating', text: record.rating });
   if (record.julianDay && content.timeKnown) {
     const aheadSeconds = unixSecondsOf({ jdUt: record.julianDay }) - unixSecondsOfMoment(content);

@@ -16,18 +16,20 @@ export function houseDirection(cusps: readonly number[]): 1 | -1 {
   return quadrantDeg < -180 || (quadrantDeg >= 0 && quadrantDeg < 180) ? 1 : -1;
 }
 
-/** The house, 1 to 12, of the last cusp passed. */
+/** The house, 1 to 12, of the last cusp passed. In every system cusps 7 to 12 stand opposite cusps 1 to 6. */
 export function houseOf(longitude: number, cusps: readonly number[]): number {
   const direction = houseDirection(cusps);
   const reachedDeg = direction * longitude + ON_CUSP_DEG;
   let house = 1;
   let leastDeg = 360;
-  for (let index = 0; index < 12; index++) {
+  for (let index = 0; index < 6; index++) {
     let pastDeg = reachedDeg - direction * cusps[index];
     if (pastDeg < 0) pastDeg += 360;
+    const isPastOpposite = pastDeg >= 180;
+    if (isPastOpposite) pastDeg -= 180;
     if (pastDeg < leastDeg) {
       leastDeg = pastDeg;
-      house = index + 1;
+      house = index + (isPastOpposite ? 7 : 1);
     }
   }
   return house;

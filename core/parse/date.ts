@@ -55,7 +55,8 @@ function tokensOf(text: string): string[] {
   const plain = foldLetters(tidy(text))
     .replace(WEEKDAY, '')
     .replace(/(\d)(?:st|nd|rd|th|er)\b|\b(?:of|de)\b/g, '$1')
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+    .replace(/^(\d{4})(0\d|1[0-7])(\d\d)$/, '$1-$2-$3')
+    .replace(/^(\d\d)(\d\d)(\d{4})$/, '$1-$2-$3');
   return /^[a-z\d ,./-]*$/.test(plain) ? (plain.match(/[a-z]+|\d+/g) ?? []) : [];
 }
 

@@ -9,6 +9,7 @@ const MERIDIEM = / ?([ap])\.? ?(?:m\.?)?$/;
 /** A clock time as HH:MM:SS, from 14:30, 2:30 pm, 14.30, 14h30, 1430 and the like. */
 export function parseTime(text: string): Parsed<string> {
   const plain = tidy(text)
+    .replace(/(\d) ?(h|hrs?\.?|hours|uhr)$/, '$1')
     .replace(/^(12(:00)? )?noon$/, '12:00')
     .replace(/^(12(:00)? )?midnight$/, '00:00');
   if (!plain) return refuse('timeEmpty');

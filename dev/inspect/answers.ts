@@ -11,7 +11,7 @@ import { ayanamsaDeg, AYANAMSAS } from '@/core/ephemeris/ayanamsa';
 import { findSkyEvents } from '@/core/events/skyEvents';
 import type { Span } from '@/core/events/track';
 import { findTransits } from '@/core/events/transits';
-import { dateOrderOf, decodeText, readChartFile, refuseSize } from '@/core/exchange/chartFile';
+import { dateOrderOf, readChartBytes, refuseSize } from '@/core/exchange/chartFile';
 import { HOUSE_SYSTEMS } from '@/core/houses/houses';
 import { normalizeDeg } from '@/core/math/angles';
 import { DATE_ORDERS, type DateOrder, parseDate } from '@/core/parse/date';
@@ -68,7 +68,7 @@ function request<Shape extends z.ZodRawShape>(
 }
 
 async function previewImport(path: string, dateOrder: DateOrder | undefined): Promise<unknown> {
-  const file = accepted(refuseSize(statSync(path).size) ?? readChartFile(decodeText(readFileSync(path))));
+  const file = accepted(refuseSize(statSync(path).size) ?? readChartBytes(readFileSync(path)));
   const plan = await planImport(file, {
     atlas,
     zones,

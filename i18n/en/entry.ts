@@ -27,8 +27,8 @@ export const entry = {
     converted: 'An internet offset, converted to {{zone}} in the astrological convention',
     flip: 'Flip sign',
     dst: 'Daylight saving time (DST)',
-    result: '{{time}} UT',
-    resultOn: '{{time}} UT on {{date}}',
+    result: '{{time}}\u00a0UT',
+    resultOn: '{{time}}\u00a0UT on {{date}}',
     proposed: 'Proposed from the history of {{zone}} for this date.',
     none: 'No zone is known for this place. Enter its offset yourself.',
     nearest: 'The zone here is {{zone}}, which gives {{clock}}.',
@@ -37,6 +37,7 @@ export const entry = {
     use: 'Use {{zone}}',
     differs: {
       sign: 'The zone’s sign looks reversed: here west is positive. {{zone}} gives {{clock}}.',
+      dstTwice: 'DST looks counted twice: your zone already holds it. {{zone}} gives {{clock}}.',
       offset: 'Your offset differs from the zone table. For this date {{zone}} gives {{clock}}.',
     },
     openQuestion: 'the question about the clock',
@@ -50,10 +51,10 @@ export const entry = {
     later: 'The second',
     standard: 'Standard time',
     skipped:
-      'The clocks were put forward and skipped this time. It is read with the offset from before the change.',
+      'The clocks were put forward and skipped this time. The zone table reads it with the offset from before the change.',
     doubts: {
       localMeanTime:
-        'The offset is uncertain: there was no standard time here yet, so the place’s own mean time is used. Railway or church clocks may have differed.',
+        'The offset is uncertain: there was no standard time here yet, so the zone table gives the place’s own mean time. Railway or church clocks may have differed.',
       legalMeanTime:
         'The offset is uncertain: legal time was not a whole quarter hour from Greenwich, and local clocks may not have kept it.',
       otherCity:
@@ -72,7 +73,18 @@ export const entry = {
       use: 'Use this offset',
     },
   },
-  place: { atlas: 'Atlas', personal: 'My places', gps: 'GPS', map: 'Map', near: 'Near {{place}}' },
+  place: {
+    atlas: 'Atlas',
+    personal: 'My places',
+    gps: 'GPS',
+    map: 'Map',
+    near: 'Near {{place}}',
+    choose: 'Choose a match, or enter the coordinates',
+    none: 'No place found. Try another spelling, or enter the coordinates',
+    renamed:
+      'The coordinates are still those of {{place}}. Choose another place, or keep them under the new name.',
+    keep: 'Keep these coordinates',
+  },
   atlas: {
     title: 'Atlas Search',
     search: 'Town or city',
@@ -93,7 +105,7 @@ export const entry = {
     empty: 'No places yet',
     noMatch: 'No place matches',
     emptyText:
-      'Your personal atlas keeps the places that you use often. Star one in Atlas Search, or add one on the Places tab from GPS, the map or its coordinates.',
+      'Your personal atlas keeps the places that you use often. Star one in Atlas Search, or add one from GPS, the map or its coordinates.',
     newTitle: 'New place',
     editTitle: 'Edit place',
     follows: 'For each chart, this place will propose the offset that was in force on that chart’s date.',

@@ -8,6 +8,8 @@ export const library = {
     noMatchText: 'The search looks in names, places and notes. Try fewer words, or another tag.',
     sort: 'Sort by',
     orders: { name: 'Name', birth: 'Birth date', changed: 'Last change' },
+    orderMarks: { name: 'Name', birth: 'Birth', changed: 'Change' },
+    sortedBy: 'Sort by: {{order}}',
     actions: 'Actions for {{name}}',
     duplicate: 'Duplicate',
     copyName: '{{name}} (copy)',
@@ -43,7 +45,7 @@ export const library = {
     },
     groupNotes: {
       problems: 'These records cannot be read, and will be left out.',
-      doubts: 'These will be added as shown, but their place or offset needs your eye.',
+      doubts: 'These are among those to add, but their place, time or offset needs your eye.',
       additions: 'These will be added.',
       duplicates: 'These have the name, moment and place of another chart, and will be skipped.',
     },
@@ -66,7 +68,15 @@ export const library = {
     julianDayLater: 'The file’s Julian day is {{span}} later than its date, time and offset, which are used.',
     julianDayEarlier:
       'The file’s Julian day is {{span}} earlier than its date, time and offset, which are used.',
-    rating: '“{{text}}” is not a Rodden rating, and is left out.',
+    cells: {
+      rating: '“{{text}}” is not a Rodden rating, and is left out.',
+      midnight: '“{{text}}” is read as a birth at midnight, but may mean that the time is unknown.',
+      dayFraction: '“{{text}}” is read as hours and minutes, but may be a spreadsheet’s fraction of a day.',
+      zoneName:
+        'The zone “{{text}}” can mean more than one offset, and is left out. Write it as UTC−5 or America/New_York.',
+    },
+    legacyText:
+      'This file is not Unicode, and was read as Western European text. If {{names}} should be spelled otherwise, save the file as UTF-8 and import that.',
     confirm_one: 'Add {{count}} chart',
     confirm_other: 'Add {{count}} charts',
     done_one: '{{count}} chart added',
@@ -80,6 +90,7 @@ export const library = {
     fileName: 'Cuspwright charts',
     all_one: 'Export {{count}} chart as',
     all_other: 'Tick some, or export all {{count}} as',
+    shown: 'Tick some, or export those listed as',
     some: 'Export the {{count}} ticked as',
   },
   backup: {

@@ -28,7 +28,7 @@ export const problems = {
   longitudeOutOfRange: 'A longitude lies between −180 and 180.',
   longitudeWrongLetter: 'A longitude is E or W, not N or S.',
   signAndLetter: 'Use a sign or a letter for the direction, not both.',
-  pairUnreadable: 'A latitude and a longitude are needed, such as 51.5074, -0.1278.',
+  pairUnreadable: 'Move the pin, or enter a latitude and a longitude such as 51.5074, -0.1278.',
   zoneEmpty: 'A zone is needed: enter it, or accept a proposal. West is positive.',
   zoneUnreadable: 'This is not a zone. Try +5, −5:30, 5W or UTC−5.',
   zoneNotQuarterHour: 'A zone must be a whole number of quarter hours, such as 5, 5.5 or 5:45.',

@@ -16,7 +16,7 @@ test('the list searches, filters by tag and sorts', async ({ app, page }) => {
   await app.fill({ 'Search charts': 'seven planets' });
   await listed(page).toEqual(['Aquarius eclipse']);
   await app.tap('Clear');
-  await app.choose('Sort by', 'Birth date');
+  await app.choose('Sort by: Name', 'Birth date');
   await listed(page).toMatchObject({ 0: 'Local mean time' });
   await app.tap('Study', 'checkbox');
   await listed(page).toEqual(['Aquarius eclipse', 'London noon']);

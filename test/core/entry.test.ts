@@ -88,6 +88,7 @@ test('where DST was a local choice the flag is not preset, and an answer holds f
   expect(read(edited(draft, withZoneText, '6')).moment).toBeNull();
   const answered = withAnswer(draft, read(draft).proposal, 1);
   expect(utTime(answered)).toBe('18:00:00');
+  expect(utTime(withWhen(answered, { timeText: '12:05' }))).toBe('18:05:00');
   expect(read(withWhen(answered, { dateText: '1956-07-01' })).moment).toBeNull();
 });
 
@@ -105,4 +106,42 @@ test('the form takes any ZoneLookup, and asks for the offset when that has none'
   const draft = born(london, '1990-06-15');
   expect(readMoment(draft, fixedZones(3)).moment.tzOffsetAstro).toBe(3);
   expect(readMoment(draft, fixedZones(null)).clock.problem.code).toBe('zoneEmpty');
+});
+
+test('a new name for old coordinates has to be confirmed, unless it still names the town', () => {
+  const saved = draftOfMoment({ ...TEST_CHART, placeName: 'London, England, GB' });
+  const isSavable = (placeName) => read({ ...saved, placeName }).moment !== null;
+  expect(['Tokyo', 'St Mary’s, london', ''].map(isSavable)).toEqual([false, true, true]);
+  expect(read(withCoordinates({ ...saved, placeName: 'Tokyo' }, { latitudeText: '35N41' })).isRenamed).toBe(
+    false,
+  );
+});
+
+test('a point from the map keeps a name of the user’s own, unless it lies far from that place', () => {
+  const nameAfter = (placeName, latitude) =>
+    withPlace(draftOfMoment({ ...TEST_CHART, placeName }), {
+      name: 'Near',
+      source: 'map',
+      latitude,
+      longitude: -0.17,
+    }).placeName;
+  expect([
+    nameAfter('St Mary’s', 51.52),
+    nameAfter('St Mary’s', 55),
+    nameAfter('London, England, GB', 51.52),
+  ]).toEqual(['St Mary’s', 'Near', 'Near']);
+});
+
+test('an offset that already holds DST never counts it twice in silence', () => {
+  const draft = born(houston, '1990-06-15');
+  const { shownClock, proposal } = read(draft);
+  const typed = (text) => withZoneText(draft, shownClock, text, proposal.clocks[0]);
+  expect(['UTC-5', 'UTC-6', '6'].map(typed).map(utTime)).toEqual(['17:00:00', '17:00:00', '17:00:00']);
+  expect(read(typed('5')).disagreement).toBe('dstTwice');
+});
+
+test('a flag that is set before any zone is kept, and the zone is still proposed', () => {
+  const flagged = edited({ ...BLANK_MOMENT, dateText: '1990-01-15', timeText: '12:00' }, withDst, true);
+  const placed = withPlace(flagged, houston);
+  expect([utTime(placed), read(placed).disagreement]).toEqual(['17:00:00', 'offset']);
 });

@@ -1,4 +1,5 @@
-import { dateOrderOf, readChartFile } from '@/core/exchange/chartFile';
+import { dateOrderOf, readChartBytes, readChartFile } from '@/core/exchange/chartFile';
+import { isDoubt } from '@/core/exchange/resolve';
 
 import { linesAndCauses, namesAndUts, previewOf } from '../support/imports';
 
@@ -74,4 +75,53 @@ Gus,1990-01-15,,Rome`);
     '10 textGarbled',
   ]);
   expect(namesAndUts(plan)).toEqual(['Ann 1990-01-15T11:00:00Z', 'Gus 1990-01-15T11:00:00Z']);
+});
+
+test.each([
+  [
+    'first name,last name,date,time,AM/PM,place\nAnn,Lee,1990-01-15,9:15,PM,"London, UK"',
+    ['Ann Lee 1990-01-15T21:15:00Z'],
+    [],
+  ],
+  ['name,date,place\nAnn,1985-07-04T00:00:00+09:00,"Tokyo, JP"', ['Ann 1985-07-03T15:00:00Z'], []],
+  [
+    'name,date,place\nAnn,1985-07-04 00:00,"Tokyo, JP"\nBo,1985-07-04 10:00,"Tokyo, JP"',
+    ['Ann 1985-07-03T15:00:00Z', 'Bo 1985-07-04T01:00:00Z'],
+    ['midnight'],
+  ],
+  ['name,date,time,place\nAnn,1985-07-04,0.25,"Tokyo, JP"', ['Ann 1985-07-03T15:25:00Z'], ['dayFraction']],
+  [
+    'name,date,time,time zone,place\nAnn,1985-07-04,12:00,UTC+8,"Tokyo, JP"',
+    ['Ann 1985-07-04T04:00:00Z'],
+    ['offsetDiffers'],
+  ],
+  [
+    'name,date,time,time zone,place\nAnn,1985-07-04,12:00,-9,"Tokyo, JP"',
+    ['Ann 1985-07-04T03:00:00Z'],
+    ['zoneName'],
+  ],
+  [
+    '#A93:*,Ann,*,4.7.1985,9:15,New York,US\n#B93:*,40n43,74w00,*,0',
+    ['Ann 1985-07-04T14:15:00Z'],
+    ['offsetDiffers'],
+  ],
+  ['#A93:*,Ann,*,4.7.1985,9:15,New York,US\n#B93:*,40n43,74w00,*,1', ['Ann 1985-07-04T13:15:00Z'], []],
+])('%j gives its UT, and says where it could be read otherwise', async (text, charts, doubts) => {
+  const plan = await previewOf(text);
+  expect(namesAndUts(plan)).toEqual(charts);
+  expect(plan.additions.flatMap(({ notes }) => notes.filter(isDoubt).map(({ kind }) => kind))).toEqual(
+    doubts,
+  );
+});
+
+test('a name in another encoding is never garbled in silence', async () => {
+  const rows = (names) => names.map((name) => `${name},1990-01-15,Rome\n`).join('');
+  const mixed = Buffer.concat([
+    Buffer.from(`name,date,place\n${rows(['Émile', 'O’Brien', 'Łukasz', 'Иван', '山田太郎'])}`),
+    Buffer.from(rows(['Müller']), 'latin1'),
+  ]);
+  const plan = await previewOf(mixed);
+  expect([plan.problems.length, plan.additions.map(({ content }) => content.name)]).toEqual([5, ['Müller']]);
+  const czech = Buffer.from(`name,date,place\n${rows(['Dvo\xf8\xe1k'])}`, 'latin1');
+  expect(readChartBytes(new Uint8Array(czech)).value.legacyNames).toEqual(['Dvoøák']);
 });
