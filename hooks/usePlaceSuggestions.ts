@@ -22,14 +22,12 @@ export function usePlaceSuggestions(typed: string | null): { suggestions: Sugges
   const atlas = useAtlasSearch(query, typed !== null);
   const personal = usePlaces(query);
   const all: Suggestion[] = [
-    ...(personal.data?.records ?? [])
-      .slice(0, MOST.personal)
-      .map((own) => ({
-        id: own.id,
-        title: own.name,
-        detail: t('place.personal'),
-        place: chosenFromPersonal(own),
-      })),
+    ...(personal.data?.records ?? []).slice(0, MOST.personal).map((own) => ({
+      id: own.id,
+      title: own.name,
+      detail: t('place.personal'),
+      place: chosenFromPersonal(own),
+    })),
     ...(atlas.data ?? []).map((town) => ({
       id: town.id,
       title: town.name,

@@ -35,5 +35,7 @@ export function describeFault(verdict: Verdict | undefined): string | undefined 
   if (!verdict || verdict.outcome === 'right') return undefined;
   if (verdict.outcome === 'unreadable') return describeProblem(verdict.problem);
   const slips = verdict.slips.map((slip) => t(`slips.${slip}`));
-  return slips.join(` ${t('check.or')} `) || t(verdict.signOnly ? 'check.wrongSign' : 'check.wrong');
+  return (
+    slips.join(` ${t('check.or')} `) || t(verdict.nearly ? `check.nearly.${verdict.nearly}` : 'check.wrong')
+  );
 }

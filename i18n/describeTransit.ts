@@ -1,4 +1,5 @@
 /** A dated transit in words, for the timeline and for its shared text. */
+import { isNode } from '@/core/chart/points';
 import { isWithin } from '@/core/events/track';
 import type { TransitHit } from '@/core/events/transits';
 import type { DateTime } from '@/core/time/calendar';
@@ -31,7 +32,7 @@ export function describeTransit(hit: TransitHit, wall: WallClock): TransitWords 
     }),
     pass: dotted(
       exactJds.length > 1 && t('timeline.pass', { pass: hit.pass, passes: exactJds.length }),
-      hit.retrograde && t('wheel.retrograde'),
+      hit.retrograde && !isNode(hit.transiting) && t('wheel.retrograde'),
     ),
     orb: t('timeline.inOrb', { from: formatDate(localAt(fromJd).date), to: formatDate(localAt(toJd).date) }),
   };

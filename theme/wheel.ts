@@ -54,5 +54,5 @@ export const aspectDashes: Record<AspectFamily, number[] | undefined> = {
   square: [9, 2, 1.5, 2],
   trine: [6, 2.5],
   sextile: [2.5, 2.5],
-  minor: [1, 3],
+  minor: [1.2, 1.6],
 };

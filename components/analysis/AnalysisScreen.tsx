@@ -6,19 +6,17 @@ import { WheelPage } from '@/components/chart-panel/WheelPage';
 import type { Term } from '@/components/help/HelpButton';
 import type { ChartScreenProps } from '@/components/shell/ChartGate';
 import { Notice, Segments } from '@/components/ui';
+import { useEphemeris } from '@/contexts/resources';
 import { useChangeSettings, useSettings } from '@/contexts/settings';
+import { castMoment } from '@/core/chart/natal';
 import { keysOf } from '@/core/collections';
-import { aspectRulesFor, RULERSHIPS } from '@/core/records/settings';
+import { RULERSHIPS } from '@/core/records/settings';
 import { DIGNITIES } from '@/core/study/dignities';
-import { useCast, useScene } from '@/hooks/useCasting';
+import { useCast, useCastOptions, useScene } from '@/hooks/useCasting';
 
-import { balanceFindings } from './balanceFindings';
-import { declinationFindings } from './declinationFindings';
-import { dignityFindings } from './dignityFindings';
+import { allFindings } from './allFindings';
 import { FindingList } from './FindingList';
 import { findingId } from './findings';
-import { patternFindings } from './patternFindings';
-import { rulerFindings } from './rulerFindings';
 
 const TERMS_BY_TAB: Term[][] = [
   ['element', 'modality', 'polarity', 'hemisphere', 'sect', 'lunarPhase'],
@@ -32,17 +30,15 @@ export function AnalysisScreen({ chart }: ChartScreenProps): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const changeSettings = useChangeSettings();
+  const ephemeris = useEphemeris();
+  const options = useCastOptions(chart);
   const scene = useScene(useCast(chart, chart));
 
   const { categories, findings } = useMemo(() => {
-    const rules = aspectRulesFor(settings);
-    const all = {
-      balance: balanceFindings(scene.inner),
-      dignities: dignityFindings(scene.inner),
-      rulers: rulerFindings(scene.inner, settings.rulership),
-      declinations: declinationFindings(scene.inner, rules),
-      patterns: patternFindings(scene, rules.orbs),
-    };
+    const dayEnds = chart.timeKnown
+      ? []
+      : ['00:00:00', '23:59:59'].map((localTime) => castMoment(ephemeris, { ...chart, localTime }, options));
+    const all = allFindings(scene.inner, dayEnds, settings);
     const groups = Object.values(all).flat();
     return {
       categories: all,
@@ -50,7 +46,7 @@ export function AnalysisScreen({ chart }: ChartScreenProps): ReactElement {
         groups.flatMap((group) => group.findings.map((finding, index) => [findingId(group, index), finding])),
       ),
     };
-  }, [scene, settings]);
+  }, [scene, settings, chart, ephemeris, options]);
 
   const rulership = (
     <Segments

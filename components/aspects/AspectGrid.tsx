@@ -42,32 +42,42 @@ export function AspectGrid({ scene, width }: { scene: Scene; width: number }): R
       .join('');
 
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.scroll}>
-      <GestureDetector gesture={tap} touchAction="manipulation">
-        <View
-          accessible
-          role="img"
-          aria-label={t('grid.label', { count: scene.aspects.length })}
-          collapsable={false}
-          style={styles.overlay}
-        >
-          <Svg width={layout.width} height={layout.height}>
-            <Path d={squares(layout.cells.filter(({ aspect }) => !aspect))} fill={colors.sheet} />
-            <Path d={squares(layout.cells.filter(({ aspect }) => aspect))} fill={colors.control} />
-            <Path
-              d={squares(layout.cells.filter(({ aspect }) => aspect && isSelected(selectAspect(aspect))))}
-              fill={colors.accentWash}
-              stroke={colors.accent}
-            />
-            <Marks marks={layout.marks} palette={screenPalette} />
+    <View>
+      <ScrollView horizontal tabIndex={0} style={styles.scroll}>
+        <GestureDetector gesture={tap} touchAction="manipulation">
+          <View
+            accessible
+            role="img"
+            aria-label={t('grid.label', { count: scene.aspects.length })}
+            collapsable={false}
+            style={styles.overlay}
+          >
+            <Svg width={layout.width} height={layout.height}>
+              <Path d={squares(layout.cells.filter(({ aspect }) => !aspect))} fill={colors.sheet} />
+              <Path d={squares(layout.cells.filter(({ aspect }) => aspect))} fill={colors.control} />
+              <Path
+                d={squares(layout.cells.filter(({ aspect }) => aspect && isSelected(selectAspect(aspect))))}
+                fill={colors.accentWash}
+                stroke={colors.accent}
+              />
+              <Marks marks={layout.marks} palette={screenPalette} />
+            </Svg>
+          </View>
+        </GestureDetector>
+      </ScrollView>
+      {layout.width > width + 1 && (
+        <View aria-hidden style={styles.margin}>
+          <Svg width={layout.margin.width} height={layout.height}>
+            <Marks marks={layout.margin.marks} palette={screenPalette} />
           </Svg>
         </View>
-      </GestureDetector>
-    </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
+  margin: { position: 'absolute', backgroundColor: colors.page, pointerEvents: 'none' },
   overlay: { pointerEvents: 'box-only' },
 });

@@ -9,6 +9,7 @@ import { groupBy } from '@/core/collections';
 import { formatArc } from '@/core/text/figures';
 import { selectAspect } from '@/core/wheel/selection';
 import { aspectTitle, describeAspect, type NamedScene } from '@/i18n/describeScene';
+import { dotted } from '@/i18n/format';
 
 import { FIRST_ROWS, SelectableRow } from './SelectableRow';
 
@@ -53,11 +54,16 @@ export function AspectList({ scene }: { scene: NamedScene }): ReactElement {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState(MOST_ROWS);
   const shown = scene.aspects.slice(0, useDeferredValue(wanted, FIRST_ROWS));
+  const [inner, outer] = scene.ringNames ?? [];
   if (shown.length === 0) return <Notice text={t('wheel.noAspects')} />;
   return (
     <>
       {[...groupBy(shown, (aspect) => scene.outer && orbBandOf(aspect))].map(([band, aspects]) => (
-        <Panel key={band ?? 'all'} flush label={band && t(`wheel.bands.${band}`)}>
+        <Panel
+          key={band ?? 'all'}
+          flush
+          label={band && dotted(t(`wheel.bands.${band}`), t('wheel.toward', { inner, outer }))}
+        >
           {aspects.map((aspect, index) => (
             <AspectRow key={index} aspect={aspect} scene={scene} />
           ))}

@@ -1,15 +1,29 @@
 /** The line under a wheel that names its rings, houses and zodiac, and what it could not show. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Copy, Notice } from '@/components/ui';
-import { houseDirection } from '@/core/houses/placement';
+import type { ComputedChart } from '@/core/chart/computedChart';
+import { areInOrder, houseDirection } from '@/core/houses/placement';
 import { chartsOf } from '@/core/wheel/layout';
+import { t } from '@/i18n';
 import type { NamedScene } from '@/i18n/describeScene';
 import { describeFrame } from '@/i18n/format';
 
+function hasStandIn({ houses }: ComputedChart): boolean {
+  return houses !== null && houses.systemUsed !== houses.systemAsked;
+}
+
+function houseNotes({ inner, outer, ringNames }: NamedScene): string[] {
+  if (hasStandIn(inner)) return [t(inner.sphere ? 'chart.fallback' : 'chart.uncombined')];
+  const notes: string[] = [];
+  const cusps = inner.houses?.cusps;
+  if (cusps && !areInOrder(cusps)) notes.push(t('chart.disordered'));
+  else if (cusps && houseDirection(cusps) < 0) notes.push(t('chart.backwards'));
+  if (outer && hasStandIn(outer)) notes.push(t('chart.outerFallback', { name: ringNames?.[1] }));
+  return notes;
+}
+
 export function SceneNotes({ scene }: { scene: NamedScene }): ReactElement {
-  const { t } = useTranslation();
   const { inner, ringNames } = scene;
   const charts = chartsOf(scene);
   return (
@@ -26,10 +40,9 @@ export function SceneNotes({ scene }: { scene: NamedScene }): ReactElement {
         )}
         {describeFrame(inner)}
       </Copy>
-      {charts.some(({ houses }) => houses && houses.systemUsed !== houses.systemAsked) && (
-        <Notice kind="warning" text={t('chart.fallback')} />
-      )}
-      {inner.houses && houseDirection(inner.houses.cusps) < 0 && <Notice text={t('chart.backwards')} />}
+      {houseNotes(scene).map((text) => (
+        <Notice key={text} kind="warning" text={text} />
+      ))}
       {charts.some(({ chironOmitted }) => chironOmitted) && <Notice text={t('chart.chironOmitted')} />}
     </>
   );

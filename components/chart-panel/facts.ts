@@ -34,20 +34,20 @@ export interface Facts {
 type Words = Omit<Facts, 'highlight'>;
 
 function pointFacts(point: RingPoint, scene: NamedScene, aspects: Aspect[], withSeconds: boolean): Words {
-  const position = positionOf(chartsOf(scene)[point.ring], point.body);
-  const figure = (name: 'speed' | 'latitude' | 'declination'): string =>
-    t(`facts.${name}`, { value: formatSignedArc(position[name], withSeconds || name === 'speed') });
+  const chart = chartsOf(scene)[point.ring];
+  const position = positionOf(chart, point.body);
+  const figure = (name: 'latitude' | 'declination'): string =>
+    t(`facts.${name}`, { value: formatSignedArc(position[name], withSeconds) });
+  const speed = t(chart.isProgressed ? 'facts.yearlySpeed' : 'facts.speed', {
+    value: formatSignedArc(position.speed, true),
+  });
   const isBody = !isLocalPoint(point.body);
   return {
     symbol: point.body,
     title: nameInScene(point, scene),
     lines: [
       dotted(...placementWords(position, scene, true)),
-      dotted(
-        isBody && position.speed !== 0 && figure('speed'),
-        isBody && figure('latitude'),
-        figure('declination'),
-      ),
+      dotted(isBody && position.speed !== 0 && speed, isBody && figure('latitude'), figure('declination')),
     ],
     related: aspects.map((aspect) => {
       const [a, b] = endsOf(aspect, scene);

@@ -76,8 +76,9 @@ export function ImportPreview({ preview, flow }: { preview: Preview; flow: Chart
     return { problems, doubts: additions.filter(({ notes }) => notes.some(isDoubt)), additions, duplicates };
   }, [plan]);
   const filled = keysOf(groups).filter((name) => groups[name].length > 0);
+  // After a place has been chosen, the preview opens on what is left to check.
   const [chosen, setChosen] = useState(
-    preview.choices.size > 0 && filled.includes('doubts') ? 'doubts' : filled[0],
+    filled.find((name) => preview.choices.size > 0 && name !== 'problems') ?? filled[0],
   );
   const [question, setQuestion] = useState<PlaceQuestion | null>(null);
 

@@ -42,6 +42,8 @@ export const Header = memo(function Header({
         )}
         <Copy
           role="heading"
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
           variant={isLarge ? 'display' : subtitle === undefined ? 'title' : 'heading'}
           {...oneLine}
         >

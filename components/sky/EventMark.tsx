@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Glyph } from '@/components/ui';
+import { Copy, Glyph, Row } from '@/components/ui';
 import { elementOf } from '@/core/chart/zodiac';
 import { isOneOf } from '@/core/collections';
 import { QUARTERS, type SkyEvent } from '@/core/events/skyEvents';
+import { t } from '@/i18n';
 
 import { MoonDisc } from './MoonDisc';
 
@@ -18,9 +19,15 @@ export function EventMark({
   size: number;
 }): ReactElement {
   if (isOneOf(QUARTERS, kind)) return <MoonDisc elongationDeg={90 * QUARTERS.indexOf(kind)} size={size} />;
-  return body === 'moon' ? (
-    <Glyph name={sign} size={size} tone={elementOf(sign)} />
-  ) : (
-    <Glyph name={body} size={size} tone={TONES[kind]} />
+  if (body === 'moon') return <Glyph name={sign} size={size} tone={elementOf(sign)} />;
+  return (
+    <Row gap="none">
+      <Glyph name={body} size={size} tone={TONES[kind]} />
+      {kind !== 'ingress' && (
+        <Copy aria-hidden variant="tab" tone={TONES[kind]}>
+          {t(`month.stationMarks.${kind}`)}
+        </Copy>
+      )}
+    </Row>
   );
 }

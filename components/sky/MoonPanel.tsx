@@ -35,7 +35,12 @@ export function MoonPanel({ sky: current, wall }: { sky: ComputedChart; wall: Wa
         <Column gap="none" grow>
           <Copy variant="heading">{t(`phases.${phase.name}`)}</Copy>
           <Copy tone="muted">
-            {dotted(formatPosition(moon), t('sky.lit', { percent: Math.round(100 * phase.illumination) }))}
+            {dotted(
+              formatPosition(moon),
+              t(phase.elongationDeg < 180 ? 'sky.waxing' : 'sky.waning', {
+                percent: Math.round(100 * phase.illumination),
+              }),
+            )}
           </Copy>
         </Column>
       </Row>

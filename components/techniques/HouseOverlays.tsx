@@ -5,15 +5,21 @@ import { Copy, Notice, Table, type TableColumn } from '@/components/ui';
 import { type ComputedChart, findPosition } from '@/core/chart/computedChart';
 import { unique } from '@/core/collections';
 import { houseOf } from '@/core/houses/placement';
+import { shortened } from '@/core/records/fields';
 import { pointName } from '@/i18n/format';
+
+const LONGEST_TITLE = 14;
 
 /** Which of the other's houses each person's points fall in. */
 export function HouseOverlays({
   inner,
   outer,
+  names,
 }: {
   inner: ComputedChart;
   outer: ComputedChart;
+  /** The inner chart's, then the outer one's. */
+  names: string[];
 }): ReactElement {
   const { t } = useTranslation();
   if (!inner.houses && !outer.houses) return <Notice text={t('unknownTime.neededText')} />;
@@ -27,7 +33,7 @@ export function HouseOverlays({
           houses && position ? t('wheel.house', { house: houseOf(position.longitude, houses.cusps) }) : '–',
       };
     });
-    return houses ? [{ title, cells }] : [];
+    return houses ? [{ title: shortened(title, LONGEST_TITLE), cells }] : [];
   };
   return (
     <>
@@ -37,8 +43,8 @@ export function HouseOverlays({
       <Table
         columns={[
           { title: t('compare.body'), cells: bodies.map((body) => ({ text: pointName(body) })) },
-          ...overlay(t('partners.outerInInner'), outer, inner),
-          ...overlay(t('partners.innerInOuter'), inner, outer),
+          ...overlay(names[1], outer, inner),
+          ...overlay(names[0], inner, outer),
         ]}
       />
     </>

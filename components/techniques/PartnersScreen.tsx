@@ -10,7 +10,7 @@ import { WheelPage } from '@/components/chart-panel/WheelPage';
 import type { WheelTab } from '@/components/chart-panel/WheelTabs';
 import type { ChartScreenProps } from '@/components/shell/ChartGate';
 import { Page } from '@/components/shell/Page';
-import { Notice, RoundButton, Segments } from '@/components/ui';
+import { Copy, Notice, RoundButton, Segments } from '@/components/ui';
 import type { Chart } from '@/core/records/chart';
 import { shortened } from '@/core/records/fields';
 import { compositeChart } from '@/core/techniques/composite';
@@ -23,10 +23,13 @@ import { PartnersHeader } from './PartnersHeader';
 const KINDS = ['synastry', 'composite'] as const;
 const LONGEST_RING_NAME = 20;
 
-function FittedGrid({ scene }: { scene: Scene }): ReactElement {
+function FittedGrid({ scene, axes }: { scene: Scene; axes: string }): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Copy variant="caption" tone="muted" centred>
+        {axes}
+      </Copy>
       {width > 0 && <AspectGrid scene={scene} width={width} />}
     </View>
   );
@@ -47,10 +50,14 @@ function Pair({
   const isSynastry = kind === 'synastry';
   const scene = useScene(isSynastry ? inner : composite, isSynastry ? outer : undefined, { isStill: true });
 
+  const names = [first, second].map(({ name }) => shortened(name, LONGEST_RING_NAME));
   const synastryTabs: WheelTab[] = [
     'aspects',
-    { label: t('partners.grid'), content: <FittedGrid scene={scene} /> },
-    { label: t('partners.overlays'), content: <HouseOverlays inner={inner} outer={outer} /> },
+    {
+      label: t('partners.grid'),
+      content: <FittedGrid scene={scene} axes={t('grid.axes', { inner: names[0], outer: names[1] })} />,
+    },
+    { label: t('partners.overlays'), content: <HouseOverlays inner={inner} outer={outer} names={names} /> },
     'positions',
   ];
   return (
@@ -62,8 +69,8 @@ function Pair({
         <RoundButton bare icon="users" tone="accent" label={t('partners.change')} onPress={onChange} />
       }
       scene={scene}
-      innerName={shortened(first.name, LONGEST_RING_NAME)}
-      outerName={shortened(second.name, LONGEST_RING_NAME)}
+      innerName={names[0]}
+      outerName={names[1]}
       tabs={isSynastry ? synastryTabs : undefined}
       picture={{ kind: t(`partners.${kind}`), subjects: [first, second] }}
     >

@@ -29,7 +29,7 @@ export function ProgressionsScreen({ chart }: ChartScreenProps): ReactElement {
   const title = t(`progressions.${method}.title`);
   return (
     <WheelPage
-      title={title}
+      title={t('progressions.title')}
       subtitle={chart.name}
       terms={['secondary', 'solarArc', 'biWheel']}
       scene={useScene(natal, progression.chart, { orbs: ONE_DEGREE_ORBS })}
@@ -46,7 +46,12 @@ export function ProgressionsScreen({ chart }: ChartScreenProps): ReactElement {
         onChange={setMethod}
       />
       <Copy variant="caption" tone="muted" centred>
-        {t(`progressions.${method}.rule`, { arc: formatSignedArc(progression.solarArcDeg, true) })}
+        {t(
+          method === 'secondary' && !chart.timeKnown
+            ? 'progressions.untimedRule'
+            : `progressions.${method}.rule`,
+          { arc: formatSignedArc(progression.solarArcDeg, true) },
+        )}
       </Copy>
       {!chart.timeKnown && <Notice text={t('unknownTime.aspects')} />}
     </WheelPage>

@@ -41,6 +41,7 @@ export function ReturnsScreen({ chart }: ChartScreenProps): ReactElement {
   );
   const returned = useCast(moment, chart);
   const kind = t(`returns.${body}.kind`);
+  const about = t('returns.about', { date: describeDate(moment) });
   const save = useSaveAsChart(
     t('returns.chartName', { kind, date: describeDate(moment), name: chart.name }),
     moment,
@@ -70,10 +71,16 @@ export function ReturnsScreen({ chart }: ChartScreenProps): ReactElement {
       }
       scene={useScene(isAround ? natal : returned, isAround ? returned : undefined, { isStill: true })}
       outerName={t('returns.ring')}
-      picture={{ kind, subjects: [chart, { ...moment, name: kind }] }}
+      picture={{
+        kind,
+        subjects: [
+          chart,
+          { ...moment, name: kind, lines: chart.timeKnown ? undefined : [about, t('returns.roughly')] },
+        ],
+      }}
       pinned={
         <Pager
-          title={chart.timeKnown ? describeWhen(moment) : t('returns.about', { date: describeDate(moment) })}
+          title={chart.timeKnown ? describeWhen(moment) : about}
           subtitle={dotted(formatUtcOffset(moment), placeLabel(site))}
           backLabel={t('returns.previous')}
           forwardLabel={t('returns.next')}

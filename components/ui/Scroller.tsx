@@ -41,8 +41,8 @@ export function Scroller({ wide, dense, children }: Props): ReactElement {
   );
 }
 
-/** Scrolls its content to the top, clear of the keyboard, each time `when` turns true. */
-export function Revealed({ when, children }: { when: boolean; children: ReactNode }): ReactElement {
+/** Scrolls its content to the top, clear of the keyboard, each time `when` changes to anything but false or empty. */
+export function Revealed({ when, children }: { when: boolean | string; children: ReactNode }): ReactElement {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
   useEffect(() => {

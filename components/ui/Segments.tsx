@@ -70,6 +70,6 @@ const filled = StyleSheet.create({
 const underlined = StyleSheet.create({
   track: { marginHorizontal: space.xs },
   segment: { padding: 0 },
-  face: { borderBottomWidth: 2, borderColor: colors.hairline },
+  face: { paddingHorizontal: 3, borderBottomWidth: 2, borderColor: colors.hairline },
   chosen: { borderColor: colors.accent },
 });

@@ -1,5 +1,5 @@
 /** A table of figures whose first column stays put while the others scroll. Each column is as wide as its text. */
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, space } from '@/theme';
@@ -22,33 +22,43 @@ export interface TableColumn {
 /** These are drawn with the screen, and those off its edge a moment later. */
 const FIRST_COLUMNS = 4;
 
-function ColumnView({ column, rowNames }: { column: TableColumn; rowNames?: TableCell[] }): ReactElement {
+/** A long table repeats its headings, so that one is always in view. */
+const LONG_TABLE = { rows: 16, rowsPerHeading: 8 };
+
+function ColumnView({
+  column: { title, cells },
+  rowNames,
+}: {
+  column: TableColumn;
+  rowNames?: TableCell[];
+}): ReactElement {
+  const rowsPerHeading = cells.length > LONG_TABLE.rows ? LONG_TABLE.rowsPerHeading : Infinity;
+  const cellStyle = [styles.cell, rowNames && styles.right];
   return (
     <View style={rowNames && styles.figures}>
-      <Copy
-        variant="control"
-        tone="secondary"
-        numberOfLines={1}
-        style={[styles.cell, rowNames && styles.right]}
-      >
-        {column.title}
-      </Copy>
-      {column.cells.map(({ text, content, marked }, row) => (
-        <Copy
-          key={row}
-          variant="figure"
-          tone={marked ? 'accent' : rowNames ? 'text' : 'muted'}
-          numberOfLines={1}
-          aria-label={rowNames && `${rowNames[row].text}, ${column.title}: ${text}`}
-          style={[
-            styles.cell,
-            rowNames && styles.right,
-            row % 2 === 0 && styles.striped,
-            marked && styles.marked,
-          ]}
-        >
-          {content ?? text}
-        </Copy>
+      {cells.map(({ text, content, marked }, row) => (
+        <Fragment key={row}>
+          {row % rowsPerHeading === 0 && (
+            <Copy
+              aria-hidden={row > 0}
+              variant="control"
+              tone="secondary"
+              numberOfLines={1}
+              style={cellStyle}
+            >
+              {title}
+            </Copy>
+          )}
+          <Copy
+            variant="figure"
+            tone={marked ? 'accent' : rowNames ? 'text' : 'muted'}
+            numberOfLines={1}
+            aria-label={rowNames && `${rowNames[row].text}, ${title}: ${text}`}
+            style={[cellStyle, row % 2 === 0 && styles.striped, marked && styles.marked]}
+          >
+            {content ?? text}
+          </Copy>
+        </Fragment>
       ))}
     </View>
   );
@@ -67,8 +77,8 @@ export function Table({
       <View style={styles.table}>
         <ColumnView column={first} />
         <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.figures}>
-          {rest.slice(0, columnCount).map((column) => (
-            <ColumnView key={column.title} column={column} rowNames={first.cells} />
+          {rest.slice(0, columnCount).map((column, index) => (
+            <ColumnView key={index} column={column} rowNames={first.cells} />
           ))}
         </ScrollView>
       </View>

@@ -78,7 +78,7 @@ export const WheelDrawing = memo(function WheelDrawing({
           ends={aspectEnds(aspect, scene, layout)}
           strength={1 - aspect.orb / (aspect.allowedOrb || 1)}
           opacity={highlight && !litKeys.includes(aspectKey(aspect)) ? DIMMED : 1}
-          scale={Math.sqrt(scale) * (scene.outer ? 0.7 : 0.85)}
+          scale={Math.sqrt(scale) * (litKeys.includes(aspectKey(aspect)) ? 1.2 : scene.outer ? 0.7 : 0.85)}
           palette={palette}
         />
       ))}

@@ -36,6 +36,8 @@ export interface ComputedChart extends ChartFrame {
   positions: Position[];
   /** Chiron was asked for, but the date lies outside its years. */
   chironOmitted: boolean;
+  /** A progressed or directed chart's speeds are for a year of life. */
+  isProgressed?: boolean;
 }
 
 export function findPosition(chart: ComputedChart, body: PointId): Position | undefined {

@@ -1,5 +1,6 @@
 /** Which house a longitude is in. Inside the polar circles cusps can run backwards, or out of order. */
 import { normalizeDeg } from '@/core/math/angles';
+import { sum } from '@/core/math/numbers';
 
 /** A point that rounding has left this far short of a cusp is on it. */
 const ON_CUSP_DEG = 1e-9;
@@ -14,6 +15,12 @@ export interface Arc {
 export function houseDirection(cusps: readonly number[]): 1 | -1 {
   const quadrantDeg = cusps[3] - cusps[0];
   return quadrantDeg < -180 || (quadrantDeg >= 0 && quadrantDeg < 180) ? 1 : -1;
+}
+
+/** Whether the cusps go once round the circle, in either direction. */
+export function areInOrder(cusps: readonly number[]): boolean {
+  const direction = houseDirection(cusps);
+  return sum(cusps.map((cusp, index) => normalizeDeg(direction * (cusps[(index + 1) % 12] - cusp)))) < 361;
 }
 
 /** The house, 1 to 12, of the last cusp passed. In every system cusps 7 to 12 stand opposite cusps 1 to 6. */

@@ -11,7 +11,8 @@ import { type Step, toArcsecond, worked } from './steps';
 
 /** Tables are printed for the north. For the south, enter them twelve hours on and take the opposite signs. */
 export function angleSteps(sphere: LocalSphere, localSeconds: number, system: HouseSystem): Step[] {
-  const houses = computeHouses(sphere, system);
+  const houses = computeHouses(sphere, 'equal');
+  const isTurned = computeHouses(sphere, system).midheaven !== houses.midheaven;
   const [midheaven, ascendant] = [houses.midheaven, houses.ascendant].map(toArcsecond);
   const southern = [
     worked('southernSidereal', wrap(localSeconds + SECONDS_PER_DAY / 2, SECONDS_PER_DAY)),
@@ -21,6 +22,7 @@ export function angleSteps(sphere: LocalSphere, localSeconds: number, system: Ho
   return [
     ...(sphere.latitudeDeg < 0 ? southern : []),
     worked('midheaven', midheaven, 'midheaven'),
+    ...(isTurned ? [worked('turnedMidheaven', oppositeDeg(midheaven), 'midheaven')] : []),
     worked('ascendant', ascendant, 'ascendant'),
   ];
 }

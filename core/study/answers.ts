@@ -34,13 +34,15 @@ function readSigned(plain: string, marks: string): Meanings | null {
 }
 
 function readDuration(plain: string): Meanings {
-  const hours = readSigned(plain.replace(/([hms])[a-z]+/g, '$1'), 'hms') ?? refuse('durationUnreadable');
+  const signed = plain.replace(/^(.*[\ds]) ?w(est)?$/, '-$1').replace(/([\ds]) ?e(ast)?$/, '$1');
+  const hours = readSigned(signed.replace(/([hms])[a-z]+/g, '$1'), 'hms') ?? refuse('durationUnreadable');
   return hours.problem ? hours : { value: hours.value.map((value) => value * SECONDS_PER_HOUR) };
 }
 
 function readTime(plain: string): Meanings {
   const [, whole = plain, tenths] = /^(.*\d\D+\d\d\D+\d\d)([.,]\d+)s?$/.exec(plain) ?? [];
-  const time = parseTime(whole);
+  // A sum may be left past 24 hours.
+  const time = parseTime(whole.replace(/^[2-4]\d(?=[:h])/, (hours) => String(Number(hours) % 24)));
   return time.problem ? time : { value: [fromIsoTime(time.value) + decimal(tenths)] };
 }
 

@@ -22,10 +22,13 @@ const TOLERANCES: Record<FigureKind, number> = {
 const ANGLE_TOLERANCE_DEG = 5 / 60;
 const ROUNDING = 1e-9;
 
+/** Right but for the plus or minus; rounded too far; or the exact place for the interpolated one. */
+type NearMiss = 'sign' | 'decimals' | 'exact';
+
 export type Verdict =
   | { outcome: 'right' }
-  /** With every known slip that gives this figure. `signOnly`: the size is right, but not the plus or minus. */
-  | { outcome: 'wrong'; slips: Slip[]; signOnly: boolean }
+  /** With every known slip that gives this figure. */
+  | { outcome: 'wrong'; slips: Slip[]; nearly: NearMiss | null }
   | { outcome: 'unreadable'; problem: Problem };
 
 export interface AnswerKey {
@@ -43,22 +46,34 @@ function matches({ kind, point, value }: Step, figure: number): boolean {
   return error <= tolerance + ROUNDING;
 }
 
+function nearMiss(step: Step, meanings: number[], sheet: Step[]): NearMiss | null {
+  const { name, kind, point, value } = step;
+  if (kind === 'fraction') return Math.abs(meanings[0] - value) <= 0.005 ? 'decimals' : null;
+  if (kind === 'arc' || kind === 'duration')
+    return meanings.some((figure) => matches(step, -figure)) ? 'sign' : null;
+  const exact = sheet.find((other) => other.name === 'exact' && other.point === point);
+  return name === 'interpolated' && exact && matches(exact, meanings[0]) ? 'exact' : null;
+}
+
 export function answerKeyFor(ephemeris: Ephemeris, birth: Moment, options: CastOptions): AnswerKey {
   const slipped = SLIPS.map((slip) => ({ slip, steps: workChart(ephemeris, birth, options, slip) }));
+  const sheet = workChart(ephemeris, birth, options);
   return {
-    steps: workChart(ephemeris, birth, options),
+    steps: sheet,
     mark(step, text) {
       const { value: meanings, problem } = readAnswer(step.kind, text);
       if (problem) return { outcome: 'unreadable', problem };
       const gives = (other: Step): boolean =>
         other.id === step.id && meanings.some((figure) => matches(other, figure));
-      if (gives(step)) return { outcome: 'right' };
+      const nearly = nearMiss(step, meanings, sheet);
+      // Textbooks give the longitude's time as a plain size, and apply its direction in the next step.
+      const isPlainSize =
+        step.name === 'longitudeTime' && nearly === 'sign' && /^\s*\d[\d\s.,:hms]*$/.test(text);
+      if (gives(step) || isPlainSize) return { outcome: 'right' };
       return {
         outcome: 'wrong',
         slips: slipped.filter(({ steps }) => steps.some(gives)).map(({ slip }) => slip),
-        signOnly:
-          (step.kind === 'arc' || step.kind === 'duration') &&
-          meanings.some((figure) => matches(step, -figure)),
+        nearly,
       };
     },
   };

@@ -35,6 +35,7 @@ export const STEP_KINDS = {
   tableMidheaven: ['angles', 'position'],
   tableAscendant: ['angles', 'position'],
   midheaven: ['angles', 'position'],
+  turnedMidheaven: ['angles', 'position'],
   ascendant: ['angles', 'position'],
   dayFraction: ['bodies', 'fraction'],
   midnightBefore: ['bodies', 'position'],

@@ -20,9 +20,8 @@ import { greenwichSteps, siderealSteps } from './timeSteps';
 /** Every tropical result, less the ayanamsa. */
 function siderealZodiacSteps(steps: Step[], { ayanamsaDeg }: ComputedChart): Step[] {
   const ayanamsa = toArcsecond(ayanamsaDeg);
-  const results = steps.filter(
-    ({ name }) => name === 'interpolated' || name === 'midheaven' || name === 'ascendant',
-  );
+  const midheaven = steps.some(({ name }) => name === 'turnedMidheaven') ? 'turnedMidheaven' : 'midheaven';
+  const results = steps.filter(({ name }) => ['interpolated', midheaven, 'ascendant'].includes(name));
   return [
     given('ayanamsa', ayanamsa),
     ...results.map(({ value, point }) =>

@@ -2,14 +2,13 @@
 import { type ChartFrame, type ComputedChart, findPosition, placeInChart } from '@/core/chart/computedChart';
 import { isAngle } from '@/core/chart/points';
 import { computeHouses, type Houses, wholeSignCusps } from '@/core/houses/houses';
+import { areInOrder, houseDirection } from '@/core/houses/placement';
 import { midpointDeg, normalizeDeg, oppositeDeg, separationDeg } from '@/core/math/angles';
-import { sum } from '@/core/math/numbers';
 import { instantAt } from '@/core/time/instant';
 
 /** Inside the polar circles cusps can run backwards or out of order, and then have no usable midpoints. */
 function canBeCombined(a: Houses, b: Houses): boolean {
-  const runsForward = ({ cusps }: Houses): boolean =>
-    sum(cusps.map((cusp, i) => normalizeDeg(cusps[(i + 1) % 12] - cusp))) < 361;
+  const runsForward = ({ cusps }: Houses): boolean => houseDirection(cusps) > 0 && areInOrder(cusps);
   return a.systemUsed === b.systemUsed && runsForward(a) && runsForward(b);
 }
 

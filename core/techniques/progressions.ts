@@ -70,5 +70,5 @@ export function progress(
     method === 'secondary'
       ? secondary(ephemeris, natal, sky, solarArcDeg, options)
       : directed(natal, solarArcDeg, sun.speed);
-  return { chart, solarArcDeg };
+  return { chart: { ...chart, isProgressed: true }, solarArcDeg };
 }

@@ -34,8 +34,11 @@ export function labelCells(
 ): LabelCells {
   const { style, figure, gap } = metrics;
   const place = placeInSign(longitude, false);
-  const degree = textCell(`${place.degrees}°`, figure, 'figure');
-  const sign = style === 'stack' ? [symbolCell(place.sign, figure, elementOf(place.sign))] : [];
+  const isStack = style === 'stack';
+  const degree = textCell(`${place.degrees}${isStack ? '°' : ''}`, figure, 'figure');
+  const sign = symbolCell(place.sign, (isStack ? 1 : 0.9) * figure, elementOf(place.sign));
+  // Where room is short the sign takes the degree mark's place, as in a printed ephemeris.
+  const lead = isStack ? [degree, sign] : [row([degree, sign], gap / 2)];
   const rest = [
     ...(style === 'degree' ? [] : [textCell(`${twoDigits(place.minutes)}′`, figure, 'minorFigure')]),
     ...(retrograde ? [textCell('R', figure, 'retrograde')] : []),
@@ -43,11 +46,11 @@ export function labelCells(
   if (isTight)
     return {
       upright: [symbolCell(body, metrics.tightGlyph, tone)],
-      turned: row([degree, ...sign, ...rest], gap / 2),
+      turned: row([...lead, ...rest], gap / 2),
     };
 
-  const isBlock = style !== 'stack' && rest.length > 0;
-  const figures = isBlock ? [column([degree, row(rest, 0)], 2 * gap)] : [degree, ...sign, ...rest];
+  const isBlock = !isStack && rest.length > 0;
+  const figures = isBlock ? [column([...lead, row(rest, 0)], 1.5 * gap)] : [...lead, ...rest];
   return { upright: [symbolCell(body, metrics.glyph, tone), ...figures], turned: null };
 }
 

@@ -18,10 +18,14 @@ export interface GridLayout extends Box {
   cells: GridCell[];
   /** The headings, and then every cell's. */
   marks: Mark[];
+  /** The strip of row headings, which stays put while a wide grid scrolls. */
+  margin: { width: number; marks: Mark[] };
 }
 
 /** A cell of this side holds 10 pt figures. */
 const PHONE_CELL = 33;
+/** A phone cuts a row of these in half, which shows that there is more. */
+const SCROLLING_CELL = 34.7;
 const LARGEST_CELL = 60;
 /** Up to this many columns are always fitted to the width; more keep their size, and scroll. */
 const FITTED_COLUMNS = 12;
@@ -46,7 +50,7 @@ export function layOutGrid(
   const down = rows ?? points.slice(1);
   const cellSide = clamp(
     width / (across.length + HEADING_SHARE),
-    across.length > FITTED_COLUMNS ? PHONE_CELL : 0,
+    across.length > FITTED_COLUMNS ? SCROLLING_CELL : 0,
     LARGEST_CELL,
   );
   const heading = HEADING_SHARE * cellSide;
@@ -66,20 +70,22 @@ export function layOutGrid(
     }),
   );
   const glyph = 0.7 * heading;
+  const rowHeadings = down.flatMap((body, i) =>
+    placed(symbolCell(body, glyph, rows ? 'outerBody' : 'axis'), { x: heading / 2, y: start(i + 0.5) }),
+  );
   const headings = [
     // In a triangle, each column's glyph stands on the diagonal.
     ...across.flatMap((body, i) =>
       placed(symbolCell(body, glyph, 'axis'), { x: start(i + 0.5), y: start(rows ? 0 : i) - heading / 2 }),
     ),
-    ...down.flatMap((body, i) =>
-      placed(symbolCell(body, glyph, rows ? 'outerBody' : 'axis'), { x: heading / 2, y: start(i + 0.5) }),
-    ),
+    ...rowHeadings,
   ];
   return {
     width: start(across.length),
     height: start(down.length),
     cellSide,
     cells,
+    margin: { width: heading, marks: rowHeadings },
     marks: [...headings, ...cells.flatMap(({ marks }) => marks)],
   };
 }

@@ -6,7 +6,7 @@ const PHONE_WHEEL = 386;
 const SMALL_PHONE_BELOW = 350;
 const TABLET_FROM = 560;
 
-/** A label's figures: degree, sign and minute along the spoke; degree over minute; or the degree alone. */
+/** A label's figures: degree, sign and minute along the spoke; degree and sign over the minute; or those two alone. */
 export type LabelStyle = 'stack' | 'block' | 'degree';
 
 export interface Band {
@@ -34,7 +34,7 @@ export interface Metrics {
 }
 
 /** The longest that a label of each style gets at any angle, in figure sizes. */
-const LABEL_DEPTH: Record<LabelStyle, number> = { stack: 8.15, block: 6, degree: 4.55 };
+const LABEL_DEPTH: Record<LabelStyle, number> = { stack: 8.15, block: 6.35, degree: 4.95 };
 
 function styleFor(side: number, ringCount: number): LabelStyle {
   if (ringCount === 1) return side < SMALL_PHONE_BELOW ? 'block' : 'stack';

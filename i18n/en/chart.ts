@@ -7,6 +7,10 @@ export const chart = {
     sidereal: 'Sidereal, {{ayanamsa}} {{value}}',
     fallback: 'House system undefined at this latitude; using Porphyry',
     backwards: 'Inside the polar circle this system’s houses run clockwise at this hour.',
+    outerFallback: '{{name}}: $t(chart.fallback)',
+    uncombined: 'A polar chart’s cusps have no usable midpoints in this system; using Porphyry',
+    disordered:
+      'Inside the polar circle this system’s cusps are out of order at this hour, so its house numbers mean little.',
     chironOmitted: 'Chiron is left out: its positions are valid only from 1650 to 2650.',
     chooseHouses: 'House system',
     chooseZodiac: 'Zodiac',
@@ -26,6 +30,7 @@ export const chart = {
     natal: 'Natal',
     inside: 'Inside: {{name}}',
     outside: 'Outside: {{name}}',
+    toward: '{{outer}} to {{inner}}',
     pointOf: '{{point}} ({{ring}})',
     house: 'House {{house}}',
     inHouse: 'house {{house}}',
@@ -47,6 +52,7 @@ export const chart = {
     label: 'Selection',
     clear: 'Clear the selection',
     speed: '{{value}} a day',
+    yearlySpeed: '{{value}} a year',
     latitude: 'latitude {{value}}',
     declination: 'declination {{value}}',
     aspect: 'They are {{apart}} apart. The aspect is {{angle}}°, with up to {{allowed}}° of orb.',
@@ -70,6 +76,7 @@ export const chart = {
     title: 'Aspect Table',
     label_one: 'Aspect grid with {{count}} aspect. The list gives it in words.',
     label_other: 'Aspect grid with {{count}} aspects. The list gives them in words.',
+    axes: 'Rows: {{outer}} · Columns: {{inner}}',
     legend: 'a applying · s separating · {{orbs}} orbs',
   },
   picture: {
@@ -92,7 +99,7 @@ export const chart = {
     timeline:
       'The birth time is unknown, so these are transits to noon positions and their times are approximate. The natal Moon is left out unless you choose it.',
     analysis:
-      'The birth time is unknown, so this is for local noon, with no sect, hemispheres or house rulers.',
+      'The birth time is unknown, so this is for local noon, with no sect, hemispheres or house rulers. What does not hold all day says “at noon”.',
     needed: 'This needs a birth time',
     neededText: 'Houses and angles depend on the time of birth, which is unknown.',
   },

@@ -98,6 +98,10 @@ export const study = {
       label: 'Midheaven',
       why: 'The degree on the meridian depends on local sidereal time alone.',
     },
+    turnedMidheaven: {
+      label: 'Midheaven, turned',
+      why: 'That degree is below the horizon, and in the polar circles this house system takes the opposite one.',
+    },
     ascendant: {
       label: 'Ascendant',
       why: 'The degree on the eastern horizon depends on local sidereal time and the latitude.',
@@ -156,7 +160,11 @@ export const study = {
     right: 'Right: {{figure}}',
     revealed: '{{figure}}. {{why}}',
     wrong: 'This is not the figure, and no common slip gives it. Check the step before.',
-    wrongSign: 'The size is right, but not the plus or minus.',
+    nearly: {
+      sign: 'The size is right, but not the plus or minus.',
+      decimals: 'Close, but it needs four decimal places.',
+      exact: 'That is the exact place. This step asks for the one that proportion gives.',
+    },
     or: 'Or:',
     score_one: '{{count}} step right',
     score_other: '{{count}} steps right',
@@ -190,6 +198,7 @@ export const study = {
     elongation: 'The Moon is {{angle}} ahead of the Sun',
     essentialDignities: 'Essential dignities',
     triplicity: 'Triplicity: {{day}} by day, {{night}} by night, with {{participating}}',
+    atNoon: '{{value}} at noon',
     bySect: 'Depends on sect',
     dignityRule:
       'A planet has each dignity that it holds at its own degree. Triplicities are Dorotheus’s, and terms are the Egyptian ones given by Ptolemy.',

@@ -81,6 +81,8 @@ test.each([
   for (const size of [316, PHONE]) {
     const layout = layOutWheel({ inner: castAt('1962-02-05T00:10Z'), outer }, size);
     expect(layout.metrics.side).toBe(size);
+    const sun = layout.rings[0].find(({ body }) => body === 'sun');
+    expect(sun.marks.map(({ content }) => content)).toContain('aquarius');
     expect(
       Math.min(...layout.rings.flat().map(({ marks: [mark] }) => Math.max(mark.width, mark.height))),
     ).toBeGreaterThanOrEqual(glyph);

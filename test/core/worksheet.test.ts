@@ -154,14 +154,20 @@ describe('typed figures on the test chart', () => {
     ['acceleration', '1:48', { outcome: 'right' }],
     ['acceleration', '1 min 50 sec', { outcome: 'right' }],
     ['longitudeTime', '-30', { outcome: 'right' }],
-    ['longitudeTime', '30s', { slips: ['longitudeReversed'] }],
+    ['longitudeTime', '30s', { outcome: 'right' }],
+    ['longitudeTime', '30s W', { outcome: 'right' }],
+    ['longitudeTime', '+30s', { slips: ['longitudeReversed'] }],
+    ['longitudeTime', '30s east', { slips: ['longitudeReversed'] }],
+    ['greenwichSidereal', '28:33:53', { outcome: 'right' }],
+    ['dayFraction', '0.46', { nearly: 'decimals' }],
+    ['interpolated.moon', '14 Pisces 48', { nearly: 'exact' }],
     ['dayFraction', '11/24', { outcome: 'right' }],
     ['interpolated.moon', '14 Pis 51', { outcome: 'right' }],
     ['interpolated.moon', '14 Pis 53', { outcome: 'wrong' }],
     ['interpolated.moon', '14 Ca 51', { outcome: 'unreadable' }],
     ['ascendant.ascendant', "14°49' virgo", { outcome: 'right' }],
     ['ascendant.ascendant', "14°50' virgo", { outcome: 'wrong' }],
-    ['dailyMotion.saturn', "3'30", { signOnly: true }],
+    ['dailyMotion.saturn', "3'30", { nearly: 'sign' }],
   ])('%s typed as %s', (id, text, verdict) =>
     expect(
       mark(
@@ -170,4 +176,21 @@ describe('typed figures on the test chart', () => {
       ),
     ).toMatchObject(verdict),
   );
+});
+
+test('a polar sheet reads the table’s Midheaven, and turns it where the house system does', () => {
+  // Noon at midwinter in Tromsø: the Sun is on the meridian, and below the horizon.
+  const birth = {
+    ...TEST_CHART,
+    localDate: '2000-12-21',
+    localTime: '10:42:00',
+    dst: false,
+    latitude: 69.65,
+    longitude: 18.96,
+  };
+  const midheavens = (houseSystem) =>
+    workChart(ephemeris, birth, { ...options, houseSystem }).flatMap(({ point, value }) =>
+      point === 'midheaven' ? Math.round(value) : [],
+    );
+  expect(['koch', 'regiomontanus'].map(midheavens)).toEqual([[270], [270, 90]]);
 });
