@@ -1,15 +1,15 @@
 /** The one selection that a wheel or a grid shares with its lists. Selecting the same thing again clears it. */
 import { createContext, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
-import { type Selection, selectionKey } from '@/core/wheel/selection';
+import { type Selected, selectionKey } from '@/core/wheel/selection';
 
 import { useRequired } from './required';
 import { useServices } from './services';
 
 interface SelectionState {
-  selection: Selection | null;
-  isSelected(candidate: Selection): boolean;
-  toggle(candidate: Selection | null): void;
+  selection: Selected | null;
+  isSelected(candidate: Selected): boolean;
+  toggle(candidate: Selected | null): void;
 }
 
 const SelectionContext = createContext<SelectionState | null>(null);
@@ -18,14 +18,14 @@ export function SelectionProvider({
   initial,
   children,
 }: {
-  initial?: Selection;
+  initial?: Selected;
   children: ReactNode;
 }): ReactElement {
   const { vibrate } = useServices();
   const [selection, setSelection] = useState(initial ?? null);
   const state = useMemo((): SelectionState => {
     const key = selectionKey(selection);
-    const isSelected = (candidate: Selection | null): boolean => selectionKey(candidate) === key;
+    const isSelected = (candidate: Selected | null): boolean => selectionKey(candidate) === key;
     return {
       selection,
       isSelected,

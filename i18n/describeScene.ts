@@ -1,7 +1,7 @@
 /** What a wheel shows, in words: for its information card, its lists and a screen reader alike. */
 import type { Aspect } from '@/core/aspects/aspects';
 import type { Position } from '@/core/chart/computedChart';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 import { formatArc } from '@/core/text/figures';
 import { chartsOf, type Scene } from '@/core/wheel/layout';
 import { endsOf, type RingPoint } from '@/core/wheel/selection';
@@ -20,7 +20,7 @@ export function nameInScene({ ring, body }: RingPoint, { ringNames }: NamedScene
 
 /** The house of the wheel that a point lies in, whichever ring it belongs to. */
 export function houseInScene({ longitude }: Position, { inner: { houses } }: Scene): number | null {
-  return houses && houseOf(longitude, houses.cusps);
+  return houses && houseAt(longitude, houses.cusps);
 }
 
 export function placementWords(position: Position, scene: Scene, withSeconds: boolean): string[] {

@@ -135,7 +135,7 @@ export function describeOffset(offsetSeconds: number): string {
 }
 
 /** +5 (5h west, UTC−5) */
-export function describeZone(tzOffsetAstro: number): string {
+function describeZone(tzOffsetAstro: number): string {
   const zone = plainClock(tzOffsetAstro);
   return `${formatZone(tzOffsetAstro)} (${describeOffset(utcOffsetSeconds(zone))}, ${formatUtcOffset(zone)})`;
 }

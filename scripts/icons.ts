@@ -2,16 +2,16 @@
 import { chromium } from '@playwright/test';
 
 import { range } from '@/core/math/numbers';
-import { polar, sectorPath, spokePath } from '@/core/wheel/geometry';
+import { onCircle, bandPath, spokePath } from '@/core/wheel/geometry';
 import { chromiumOptions } from '@/dev/node/chromium';
 import { colors } from '@/theme';
 
 import { writeAsset } from './assets';
 
-const star = range(8).map((corner) => polar(corner % 2 === 0 ? 30 : 7.5, 45 * corner));
+const star = range(8).map((corner) => onCircle(corner % 2 === 0 ? 30 : 7.5, 45 * corner));
 const MARK = `<g fill="${colors.accent}">
   <path d="${range(10)
-    .map((house) => sectorPath(211 + 30 * house, 28, 74, 100))
+    .map((house) => bandPath(211 + 30 * house, 28, 74, 100))
     .join('')}"/>
   <path d="${range(12)
     .map((cusp) => spokePath(30 * cusp, 42, 62))

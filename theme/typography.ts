@@ -28,4 +28,4 @@ export const textStyles = {
   tab: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof textStyles;
+export type TypeRole = keyof typeof textStyles;

@@ -8,7 +8,7 @@ import { elementOf, SIGNS, signStartDeg } from '@/core/chart/zodiac';
 import { groupBy } from '@/core/collections';
 import type { Chart } from '@/core/records/chart';
 import { planetsOf } from '@/core/study/balance';
-import { linePath, polar, sectorPath, spokePath } from '@/core/wheel/geometry';
+import { linePath, onCircle, bandPath, spokePath } from '@/core/wheel/geometry';
 import { useCast, useScene } from '@/hooks/useCasting';
 import { screenPalette } from '@/theme';
 
@@ -26,7 +26,7 @@ export const SmallWheel = memo(function SmallWheel({ chart }: { chart: Chart }):
         <Path
           key={element}
           d={signs
-            .map((sign) => sectorPath(angle(signStartDeg(sign)) + 1.5, 27, RADIUS.ring, RADIUS.outer))
+            .map((sign) => bandPath(angle(signStartDeg(sign)) + 1.5, 27, RADIUS.ring, RADIUS.outer))
             .join('')}
           fill={screenPalette[element]}
           fillOpacity={0.8}
@@ -40,7 +40,7 @@ export const SmallWheel = memo(function SmallWheel({ chart }: { chart: Chart }):
               .map(({ bodyA, bodyB }) =>
                 linePath(
                   [bodyA, bodyB].map((body) =>
-                    polar(RADIUS.aspects, angle(positionOf(inner, body).longitude)),
+                    onCircle(RADIUS.aspects, angle(positionOf(inner, body).longitude)),
                   ),
                 ),
               )

@@ -30,7 +30,7 @@ export function AspectGlyphs({
   );
 }
 
-function AspectRow({ aspect, scene }: { aspect: Aspect; scene: NamedScene }): ReactElement {
+function AspectEntry({ aspect, scene }: { aspect: Aspect; scene: NamedScene }): ReactElement {
   const { t } = useTranslation();
   const { showSeconds } = useSettings();
   const phase =
@@ -65,7 +65,7 @@ export function AspectList({ scene }: { scene: NamedScene }): ReactElement {
           label={band && dotted(t(`wheel.bands.${band}`), t('wheel.toward', { inner, outer }))}
         >
           {aspects.map((aspect, index) => (
-            <AspectRow key={index} aspect={aspect} scene={scene} />
+            <AspectEntry key={index} aspect={aspect} scene={scene} />
           ))}
         </Panel>
       ))}

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { Tappable } from '@/components/ui';
 import { useSelection } from '@/contexts/selection';
-import type { Selection } from '@/core/wheel/selection';
+import type { Selected } from '@/core/wheel/selection';
 import { colors, radii, space } from '@/theme';
 
 /** A list draws these rows with its screen, and those below the fold a moment later. */
 export const FIRST_ROWS = 7;
 
 interface Props {
-  selection: Selection;
+  selection: Selected;
   /** The whole row in words. */
   label: string;
   children: ReactNode;

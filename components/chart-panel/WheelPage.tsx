@@ -13,7 +13,7 @@ import { Wheel } from '@/components/wheel/Wheel';
 import { SelectionProvider, useSelection } from '@/contexts/selection';
 import { useSettings } from '@/contexts/settings';
 import type { Scene } from '@/core/wheel/layout';
-import type { Selection } from '@/core/wheel/selection';
+import type { Selected } from '@/core/wheel/selection';
 import { describeWheel, type NamedScene } from '@/i18n/describeScene';
 import { COLUMN_WIDTH, space } from '@/theme';
 
@@ -52,7 +52,7 @@ interface Props extends HeaderProps {
   tabs?: WheelTab[];
   /** By id, what each of a study screen's findings says and lights. */
   findings?: Map<string, Facts>;
-  initialSelection?: Selection;
+  initialSelection?: Selected;
   /** Without a toolbar, Export is a button in the header. */
   toolbar?: (exportPicture: () => void) => ReactNode;
   /** Stays under the wheel while the lists scroll. */

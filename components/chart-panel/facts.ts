@@ -15,7 +15,7 @@ import {
   includesPoint,
   type RingPoint,
   selectAspect,
-  type Selection,
+  type Selected,
   selectPoint,
 } from '@/core/wheel/selection';
 import { t } from '@/i18n';
@@ -28,7 +28,7 @@ export interface Facts {
   /** The first is the main fact. */
   lines: string[];
   highlight: Highlight;
-  related?: { label: string; glyph: SymbolName; selection: Selection }[];
+  related?: { label: string; glyph: SymbolName; selection: Selected }[];
 }
 
 type Words = Omit<Facts, 'highlight'>;
@@ -78,7 +78,7 @@ function aspectFacts(aspect: Aspect, scene: NamedScene, withSeconds: boolean): W
 }
 
 function wordsFor(
-  selection: Selection,
+  selection: Selected,
   scene: NamedScene,
   { aspects = [] }: Highlight,
   withSeconds: boolean,
@@ -101,7 +101,7 @@ function wordsFor(
   };
 }
 
-export function factsAbout(selection: Selection, scene: NamedScene, withSeconds: boolean): Facts | null {
+export function factsAbout(selection: Selected, scene: NamedScene, withSeconds: boolean): Facts | null {
   const highlight = highlightOf(selection, scene);
   const words = highlight && wordsFor(selection, scene, highlight, withSeconds);
   if (!highlight || !words) return null;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Copy, Notice, Table, type TableColumn } from '@/components/ui';
 import { type ComputedChart, findPosition } from '@/core/chart/computedChart';
 import { unique } from '@/core/collections';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 import { shortened } from '@/core/records/fields';
 import { pointName } from '@/i18n/format';
 
@@ -30,7 +30,7 @@ export function HouseOverlays({
       const position = findPosition(guest, body);
       return {
         text:
-          houses && position ? t('wheel.house', { house: houseOf(position.longitude, houses.cusps) }) : '–',
+          houses && position ? t('wheel.house', { house: houseAt(position.longitude, houses.cusps) }) : '–',
       };
     });
     return houses ? [{ title: shortened(title, LONGEST_TITLE), cells }] : [];

@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { colors, TEXT_TONES, textStyles, type TextTone, type TextVariant } from '@/theme';
+import { colors, TEXT_TONES, textStyles, type TextTone, type TypeRole } from '@/theme';
 
 export interface CopyProps extends TextProps {
-  variant?: TextVariant;
+  variant?: TypeRole;
   tone?: TextTone;
   /** Takes the free width of its row, and wraps within it. */
   grow?: boolean;

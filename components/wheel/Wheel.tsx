@@ -7,10 +7,10 @@ import Svg from 'react-native-svg';
 
 import { RoundButton } from '@/components/ui';
 import { useSelection } from '@/contexts/selection';
-import { hitTest } from '@/core/wheel/hitTest';
 import { chartsOf, layOutInner, type Scene, withOuterRing } from '@/core/wheel/layout';
 import type { Point } from '@/core/wheel/marks';
 import { drawnAspects, type Highlight } from '@/core/wheel/selection';
+import { selectionAt } from '@/core/wheel/tapTargets';
 import { underPoint, UNZOOMED, zoomHolding } from '@/core/wheel/zoom';
 import { useDoubleTap } from '@/hooks/useDoubleTap';
 import { colors, radii, screenPalette, space } from '@/theme';
@@ -47,7 +47,7 @@ export function Wheel({ scene, highlight, size, description }: Props): ReactElem
   const select = (at: Point): void => {
     const { x, y } = underPoint(zoom, at);
     const { side } = layout.metrics;
-    toggle(hitTest({ x: x * side, y: y * side }, layout, scene, drawnAspects(scene, highlight)));
+    toggle(selectionAt({ x: x * side, y: y * side }, layout, scene, drawnAspects(scene, highlight)));
   };
   const tap = ({ x, y }: Point): void => {
     if (!isDoubleTap({ x, y })) return select(inView(x, y));

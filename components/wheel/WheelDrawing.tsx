@@ -6,7 +6,7 @@ import { aspectKey } from '@/core/aspects/aspects';
 import { familyOf } from '@/core/aspects/orbs';
 import { signStartDeg } from '@/core/chart/zodiac';
 import { houseArc } from '@/core/houses/placement';
-import { sectorPath } from '@/core/wheel/geometry';
+import { bandPath } from '@/core/wheel/geometry';
 import { aspectEnds, type Scene, type WheelLayout } from '@/core/wheel/layout';
 import { drawnAspects, type Highlight } from '@/core/wheel/selection';
 import type { WheelPalette } from '@/theme';
@@ -40,10 +40,10 @@ function litSectors(
   const arcs = houses ? litHouses.map((house) => houseArc(house, houses.cusps)) : [];
   return [
     ...arcs.map(({ startDeg, widthDeg }) =>
-      sectorPath(startDeg - originDeg, widthDeg, metrics.numbers.inner, metrics.zodiac.inner),
+      bandPath(startDeg - originDeg, widthDeg, metrics.numbers.inner, metrics.zodiac.inner),
     ),
     ...signs.map((sign) =>
-      sectorPath(signStartDeg(sign) - originDeg, 30, metrics.zodiac.inner, metrics.zodiac.outer),
+      bandPath(signStartDeg(sign) - originDeg, 30, metrics.zodiac.inner, metrics.zodiac.outer),
     ),
   ].join('');
 }

@@ -3,7 +3,7 @@ import { memo, type ReactElement, useId } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { range } from '@/core/math/numbers';
-import { sectorPath, spokePath } from '@/core/wheel/geometry';
+import { bandPath, spokePath } from '@/core/wheel/geometry';
 import { metricsFor } from '@/core/wheel/metrics';
 import type { WheelPalette } from '@/theme';
 
@@ -25,7 +25,7 @@ export const ZodiacRing = memo(function ZodiacRing({
   const { zodiac, rings, numbers, scale } = metricsFor(side, ringCount, hasHouses);
   const sectors = (first: number): string =>
     range(6)
-      .map((pair) => sectorPath(30 * first + 60 * pair, 30, zodiac.inner, zodiac.outer))
+      .map((pair) => bandPath(30 * first + 60 * pair, 30, zodiac.inner, zodiac.outer))
       .join('');
   const tickEnd = (degree: number): number =>
     degree % 30 === 0

@@ -80,10 +80,7 @@ export function aspectsAcross(
   );
 }
 
-export const ORB_BANDS = ['within1', 'within3', 'wider'] as const;
-export type OrbBand = (typeof ORB_BANDS)[number];
-
-export function orbBandOf({ orb }: Aspect): OrbBand {
+export function orbBandOf({ orb }: Aspect): 'within1' | 'within3' | 'wider' {
   return orb <= 1 ? 'within1' : orb <= 3 ? 'within3' : 'wider';
 }
 

@@ -2,7 +2,7 @@
 import type { PointId } from '@/core/chart/points';
 
 export const MAJOR_ASPECTS = ['conjunction', 'sextile', 'square', 'trine', 'opposition'] as const;
-export const MINOR_ASPECTS = [
+const MINOR_ASPECTS = [
   'semisextile',
   'semisquare',
   'quintile',

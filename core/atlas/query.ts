@@ -4,7 +4,7 @@ import { range } from '@/core/math/numbers';
 import { characterCount } from '@/core/records/fields';
 import { foldWords } from '@/core/text/fold';
 
-export const MIN_QUERY_LETTERS = 2;
+const MIN_QUERY_LETTERS = 2;
 export const MAX_RESULTS = 50;
 const LONGEST_QUERY = 200;
 const MOST_QUALIFYING_WORDS = 6;

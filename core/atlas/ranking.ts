@@ -17,7 +17,7 @@ export interface RankedMatch extends Match {
   tier: number;
 }
 
-export const TIERS = { finishedName: 0, likely: 1, yielded: 2, alternateStart: 3 };
+const TIERS = { finishedName: 0, likely: 1, yielded: 2, alternateStart: 3 };
 
 /** A whole alternate name yields to a place that owns the name, unless it is this many times larger. */
 const OUTRANKING_SIZE = 20;

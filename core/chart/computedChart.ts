@@ -4,7 +4,7 @@ import { declinationDeg } from '@/core/ephemeris/ephemeris';
 import type { Orientation } from '@/core/ephemeris/orientation';
 import type { SkyPosition } from '@/core/ephemeris/position';
 import type { Houses } from '@/core/houses/houses';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 import type { LocalSphere } from '@/core/houses/sphere';
 import { normalizeDeg } from '@/core/math/angles';
 import type { Instant } from '@/core/time/instant';
@@ -69,7 +69,7 @@ export function blankPosition(body: PointId): Position {
 /** Adds what follows from a position's longitude and speed. */
 export function completed(position: Position, { houses }: ChartFrame): Position {
   position.retrograde = position.speed < 0 && !isLocalPoint(position.body);
-  position.house = houses && houseOf(position.longitude, houses.cusps);
+  position.house = houses && houseAt(position.longitude, houses.cusps);
   return position;
 }
 

@@ -7,7 +7,7 @@ import { signedArcDeg } from '@/core/math/angles';
 import { type ChartFrame, placeInChart, type Position } from './computedChart';
 import type { LocalPoint } from './points';
 
-export const SIDEREAL_DEG_PER_DAY = 360.98564736629;
+const SIDEREAL_DEG_PER_DAY = 360.98564736629;
 const NUDGE_DEG = 0.001;
 
 /** Null when the chart has no houses. */

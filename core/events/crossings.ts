@@ -64,7 +64,7 @@ export function legsOf(track: Track, { fromJd, toJd }: Span): Leg[] {
 }
 
 /** The running longitude at which a leg passes a point of the zodiac, or null if it does not. */
-export function passedAt({ from, to }: Leg, longitude: number): number | null {
+function passedAt({ from, to }: Leg, longitude: number): number | null {
   const isForward = from.runningDeg < to.runningDeg;
   const runningDeg = longitude + 360 * Math.ceil(((isForward ? from : to).runningDeg - longitude) / 360);
   return runningDeg < (isForward ? to : from).runningDeg ? runningDeg : null;

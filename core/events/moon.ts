@@ -12,7 +12,7 @@ import { findIngresses } from './skyEvents';
 import { around, moonAheadOf } from './track';
 
 /** Each begins at a multiple of 45° of elongation. */
-export const LUNAR_PHASES = [
+const LUNAR_PHASES = [
   'new',
   'crescent',
   'firstQuarter',

@@ -8,7 +8,7 @@ import type { Ephemeris } from '@/core/ephemeris/ephemeris';
 import { isRetrograde, type Leg, legsOf, timeOnLeg } from './crossings';
 import { bodyTrack, isWithin, type Mover, PACES, type Span, type Track, widened } from './track';
 
-export const TIMELINE_ORB_DEG = 1;
+const TIMELINE_ORB_DEG = 1;
 
 export interface TransitQuery {
   natal: readonly Pick<MovingPoint, 'body' | 'longitude'>[];

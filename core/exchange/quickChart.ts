@@ -4,7 +4,7 @@ import { refuse } from '@/core/parse/parsed';
 
 import type { Entry } from './records';
 
-export const QUICK_CHART_LINE = /^.{23}[a-z]{3}[ \d]{3},[ \d]{5}[ \d]\d:\d\d/im;
+export const QUICK_CHART_LINE = /^.{23}[a-z]{3}[ \u00a0\d]{3},[ \u00a0\d]{6}\d:\d\d/im;
 
 function readLine(text: string, line: number): Entry {
   if (!QUICK_CHART_LINE.test(text)) return { line, text, ...refuse('quickChartColumns') };

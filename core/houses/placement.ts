@@ -24,7 +24,7 @@ export function areInOrder(cusps: readonly number[]): boolean {
 }
 
 /** The house, 1 to 12, of the last cusp passed. In every system cusps 7 to 12 stand opposite cusps 1 to 6. */
-export function houseOf(longitude: number, cusps: readonly number[]): number {
+export function houseAt(longitude: number, cusps: readonly number[]): number {
   const direction = houseDirection(cusps);
   const reachedDeg = direction * longitude + ON_CUSP_DEG;
   let house = 1;
@@ -42,7 +42,7 @@ export function houseOf(longitude: number, cusps: readonly number[]): number {
   return house;
 }
 
-/** The longitudes that `houseOf` gives to a house. */
+/** The longitudes that `houseAt` gives to a house. */
 export function houseArc(house: number, cusps: readonly number[]): Arc {
   const direction = houseDirection(cusps);
   const cusp = cusps[house - 1];

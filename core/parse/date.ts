@@ -62,6 +62,7 @@ function tokensOf(text: string): string[] {
 
 function readingsOf(text: string): Parsed<Reading[]> {
   if (!text.trim()) return refuse('dateEmpty');
+  if (/^\d{5}$/.test(text.trim())) return refuse('dateSerial');
   const tokens = tokensOf(text);
   const numbers = tokens.filter((token) => /\d/.test(token));
   const word = tokens.find((token) => !numbers.includes(token));

@@ -9,6 +9,7 @@ export type ProblemCode =
   | 'tooManyTags'
   | 'dateEmpty'
   | 'dateUnreadable'
+  | 'dateSerial'
   | 'dateAmbiguous'
   | 'dateTwoDigitYear'
   | 'dateNoSuchMonth'
@@ -80,12 +81,15 @@ export function refuse(code: ProblemCode, values?: Problem['values']): Refusal {
 
 /** No date, time or angle is longer, so more than this is never searched. */
 const LONGEST_FIELD = 120;
+/** The digits and signs of Chinese and Japanese keyboards. */
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 
 /** Lower case, single spaces, and one character for each of the dashes, primes and degree signs that keyboards give. */
 export function tidy(text: string): string {
   return text
     .trim()
     .slice(0, LONGEST_FIELD)
+    .replace(FULL_WIDTH, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/[−–—‐‑]/g, '-')

@@ -56,7 +56,7 @@ export type Moment = Omit<Chart, keyof ChartView | keyof ChartDetails | 'id' | '
 /** What a user types or imports. */
 export type ChartContent = Moment & ChartDetails;
 
-export function localTimeOf({ localDate, localTime }: Pick<Moment, 'localDate' | 'localTime'>): DateTime {
+function localTimeOf({ localDate, localTime }: Pick<Moment, 'localDate' | 'localTime'>): DateTime {
   return { date: localDate, time: localTime };
 }
 

@@ -2,7 +2,7 @@
 import { type ComputedChart, positionOf } from '@/core/chart/computedChart';
 import { type Planet, PLANETS } from '@/core/chart/points';
 import { type Sign, signOf, SIGNS, signStartDeg } from '@/core/chart/zodiac';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 import type { Rulership } from '@/core/records/settings';
 
 import { rulerOf } from './dignities';
@@ -41,6 +41,6 @@ export function interceptedSigns(cusps: readonly number[]): { sign: Sign; house:
   const onCusps = cusps.map(signOf);
   return SIGNS.filter((sign) => !onCusps.includes(sign)).map((sign) => ({
     sign,
-    house: houseOf(signStartDeg(sign) + 15, cusps),
+    house: houseAt(signStartDeg(sign) + 15, cusps),
   }));
 }

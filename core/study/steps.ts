@@ -18,7 +18,7 @@ export type Slip = (typeof SLIPS)[number];
 export type FigureKind = 'time' | 'duration' | 'date' | 'position' | 'arc' | 'fraction';
 export type Section = 'greenwich' | 'sidereal' | 'angles' | 'bodies' | 'zodiac';
 
-export const STEP_KINDS = {
+const STEP_KINDS = {
   clockTime: ['greenwich', 'time'],
   saving: ['greenwich', 'duration'],
   standardTime: ['greenwich', 'time'],

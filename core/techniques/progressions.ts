@@ -6,7 +6,7 @@ import { eclipticCrossing, localSphere, rightAscensionDeg } from '@/core/houses/
 import { normalizeDeg, signedArcDeg } from '@/core/math/angles';
 import { type Instant, instantAt } from '@/core/time/instant';
 
-export const DAYS_PER_TROPICAL_YEAR = 365.24219;
+const DAYS_PER_TROPICAL_YEAR = 365.24219;
 export const PROGRESSION_METHODS = ['secondary', 'solarArc'] as const;
 export type ProgressionMethod = (typeof PROGRESSION_METHODS)[number];
 

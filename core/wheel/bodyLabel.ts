@@ -4,7 +4,7 @@ import { elementOf, placeInSign } from '@/core/chart/zodiac';
 import { cosDeg, DEG_PER_RAD } from '@/core/math/angles';
 import { twoDigits } from '@/core/time/calendar';
 
-import { polar } from './geometry';
+import { onCircle } from './geometry';
 import {
   type Cell,
   column,
@@ -87,7 +87,7 @@ export function shapeLabel(
   outerRadius: number,
   gap: number,
 ): LabelShape {
-  const outward = polar(1, angleDeg);
+  const outward = onCircle(1, angleDeg);
   const cos = Math.abs(outward.x);
   const sin = Math.abs(outward.y);
   const radii: number[] = [];
@@ -122,13 +122,13 @@ export function shapeLabel(
     add(
       turned,
       most(upright[0], outward, (along) => -along) + 2 * gap + turned.width / 2,
-      polar(1, angleDeg + turnAt(angleDeg)),
+      onCircle(1, angleDeg + turnAt(angleDeg)),
     );
   const [aheadDeg, behindDeg] = [ahead, behind].map((tangent) => Math.atan(tangent) * DEG_PER_RAD);
   return { radii, halfWidthDeg: (aheadDeg + behindDeg) / 2, leanDeg: (aheadDeg - behindDeg) / 2 };
 }
 
 export function labelMarks({ upright, turned }: LabelCells, { radii }: LabelShape, angleDeg: number): Mark[] {
-  const marks = upright.flatMap((cell, index) => placed(cell, polar(radii[index], angleDeg)));
-  return turned ? [...marks, ...placed(turned, polar(radii[1], angleDeg), turnAt(angleDeg))] : marks;
+  const marks = upright.flatMap((cell, index) => placed(cell, onCircle(radii[index], angleDeg)));
+  return turned ? [...marks, ...placed(turned, onCircle(radii[1], angleDeg), turnAt(angleDeg))] : marks;
 }

@@ -4,12 +4,12 @@ import type { PointId } from '@/core/chart/points';
 import { signOf, signStartDeg } from '@/core/chart/zodiac';
 import { groupBy } from '@/core/collections';
 import type { Houses } from '@/core/houses/houses';
-import { type Arc, houseArc, houseOf } from '@/core/houses/placement';
+import { type Arc, houseArc, houseAt } from '@/core/houses/placement';
 import { normalizeDeg, separationDeg, signedArcDeg } from '@/core/math/angles';
 import { clamp, range, sum } from '@/core/math/numbers';
 
 import { type LabelCells, labelCells, labelMarks, type LabelShape, shapeLabel } from './bodyLabel';
-import { linePath, polar, spokePath } from './geometry';
+import { linePath, onCircle, spokePath } from './geometry';
 import type { Mark } from './marks';
 import type { Metrics } from './metrics';
 import { type Spreadable, spreadRound } from './spread';
@@ -58,7 +58,7 @@ const MOST_ROUNDS = 40;
 
 function roomsOf(positions: Position[], { houses }: WheelFrame): [Arc, Position[]][] {
   const groups = groupBy(positions, ({ longitude }) =>
-    houses ? houseOf(longitude, houses.cusps) : signStartDeg(signOf(longitude)),
+    houses ? houseAt(longitude, houses.cusps) : signStartDeg(signOf(longitude)),
   );
   return [...groups].map(([key, inside]) => [
     houses ? houseArc(key, houses.cusps) : { startDeg: key, widthDeg: 30 },
@@ -99,7 +99,7 @@ function leaderPath(trueDeg: number, drawnDeg: number, fromRadius: number, toRad
   const pieces = Math.ceil(Math.abs(shiftDeg) / 4) || 1;
   return linePath(
     range(pieces + 1).map((i) =>
-      polar(fromRadius + ((toRadius - fromRadius) * i) / pieces, trueDeg + (shiftDeg * i) / pieces),
+      onCircle(fromRadius + ((toRadius - fromRadius) * i) / pieces, trueDeg + (shiftDeg * i) / pieces),
     ),
   );
 }

@@ -7,7 +7,7 @@ import { clamp } from '@/core/math/numbers';
 
 import type { Point } from './marks';
 
-export function polar(radius: number, angleDeg: number): Point {
+export function onCircle(radius: number, angleDeg: number): Point {
   return { x: -radius * cosDeg(angleDeg), y: radius * sinDeg(angleDeg) };
 }
 
@@ -24,16 +24,16 @@ export function linePath(points: Point[]): string {
 }
 
 export function spokePath(angleDeg: number, fromRadius: number, toRadius: number): string {
-  return linePath([polar(fromRadius, angleDeg), polar(toRadius, angleDeg)]);
+  return linePath([onCircle(fromRadius, angleDeg), onCircle(toRadius, angleDeg)]);
 }
 
 /** Part of a ring, from an angle onward. */
-export function sectorPath(startDeg: number, widthDeg: number, inner: number, outer: number): string {
+export function bandPath(startDeg: number, widthDeg: number, inner: number, outer: number): string {
   const large = widthDeg > 180 ? 1 : 0;
   const endDeg = startDeg + widthDeg;
   return (
-    `M${pair(polar(outer, startDeg))}A${outer} ${outer} 0 ${large} 0 ${pair(polar(outer, endDeg))}` +
-    `L${pair(polar(inner, endDeg))}A${inner} ${inner} 0 ${large} 1 ${pair(polar(inner, startDeg))}Z`
+    `M${pair(onCircle(outer, startDeg))}A${outer} ${outer} 0 ${large} 0 ${pair(onCircle(outer, endDeg))}` +
+    `L${pair(onCircle(inner, endDeg))}A${inner} ${inner} 0 ${large} 1 ${pair(onCircle(inner, startDeg))}Z`
   );
 }
 

@@ -6,7 +6,7 @@ import { DEG_PER_RAD, oppositeDeg, separationDeg, sinDeg } from '@/core/math/ang
 import { twoDigits } from '@/core/time/calendar';
 
 import type { BodyLabel, WheelFrame } from './bodyRing';
-import { polar, spokePath } from './geometry';
+import { onCircle, spokePath } from './geometry';
 import { type Cell, type Mark, placed, row, symbolCell, textCell } from './marks';
 import { type Band, type Metrics, middleOf } from './metrics';
 import { spreadRound } from './spread';
@@ -62,7 +62,7 @@ function rimMarks(spokes: Spoke[], { metrics, originDeg }: WheelFrame): Mark[] {
     const direction = sinDeg(anglesDeg[i]) > 0.1 ? 1 : -1;
     return marks.map((mark) => {
       const angleDeg = anglesDeg[i] + direction * mark.x * degPerPoint;
-      return { ...mark, ...polar(radius, angleDeg), turnDeg: 90 * direction - angleDeg };
+      return { ...mark, ...onCircle(radius, angleDeg), turnDeg: 90 * direction - angleDeg };
     });
   });
 }
@@ -79,7 +79,7 @@ function numberMarks({ cusps }: Houses, { metrics, originDeg }: WheelFrame): Mar
       };
     }),
   );
-  return cells.flatMap((cell, index) => placed(cell, polar(radius, anglesDeg[index])));
+  return cells.flatMap((cell, index) => placed(cell, onCircle(radius, anglesDeg[index])));
 }
 
 /** A line is broken, but for a stub at each end, where it would run through a label or a sign's glyph. */
@@ -101,7 +101,7 @@ function linePathOf(
     return across(band, isBlocked, metrics.leader);
   });
   const meetsSignGlyph = Math.abs((longitude % 30) - 15) < 3.5;
-  const { x, y } = polar(middleOf(metrics.numbers), angleDeg);
+  const { x, y } = onCircle(middleOf(metrics.numbers), angleDeg);
   const meetsNumber = numbers.some(
     (mark) => Math.hypot(mark.x - x, mark.y - y) < Math.max(mark.width, mark.height) / 2 + metrics.gap,
   );

@@ -5,7 +5,7 @@ import { isAngle } from '@/core/chart/points';
 import { elementOf, SIGNS, signStartDeg } from '@/core/chart/zodiac';
 
 import { type BodyLabel, layOutRing, type WheelFrame } from './bodyRing';
-import { polar } from './geometry';
+import { onCircle } from './geometry';
 import { type HouseDrawing, layOutHouses } from './houseMarks';
 import { type Mark, placed, type Point, symbolCell } from './marks';
 import { metricsFor, middleOf } from './metrics';
@@ -54,7 +54,7 @@ export function layOutInner(
   const signMarks = SIGNS.flatMap((sign) =>
     placed(
       symbolCell(sign, metrics.tightGlyph - 1.5 * metrics.scale, elementOf(sign)),
-      polar(middleOf(metrics.zodiac) + 1.4 * metrics.scale, signStartDeg(sign) + 15 - frame.originDeg),
+      onCircle(middleOf(metrics.zodiac) + 1.4 * metrics.scale, signStartDeg(sign) + 15 - frame.originDeg),
     ),
   );
   return {
@@ -79,6 +79,6 @@ export function aspectEnds(
   { inner, outer = inner }: Scene,
   { metrics, originDeg }: WheelFrame,
 ): [Point, Point] {
-  const at = (longitude: number): Point => polar(metrics.numbers.inner, longitude - originDeg);
+  const at = (longitude: number): Point => onCircle(metrics.numbers.inner, longitude - originDeg);
   return [at(positionOf(inner, bodyA).longitude), at(positionOf(outer, bodyB).longitude)];
 }

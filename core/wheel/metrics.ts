@@ -1,7 +1,7 @@
 /** How a wheel of a given size shares out its radius. All lengths are points. */
 
 /** A smaller wheel is laid out at this size and scaled down. */
-export const SMALLEST_WHEEL = 296;
+const SMALLEST_WHEEL = 296;
 const PHONE_WHEEL = 386;
 const SMALL_PHONE_BELOW = 350;
 const TABLET_FROM = 560;

@@ -4,7 +4,7 @@ import type { Position } from '@/core/chart/computedChart';
 import type { PointId } from '@/core/chart/points';
 import { type Sign, signOf } from '@/core/chart/zodiac';
 import { uniqueBy } from '@/core/collections';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 
 import { chartsOf, type Scene } from './layout';
 
@@ -14,7 +14,7 @@ export interface RingPoint {
   body: PointId;
 }
 
-export type Selection =
+export type Selected =
   | ({ kind: 'point' } & RingPoint)
   | { kind: 'house'; house: number }
   | { kind: 'sign'; sign: Sign }
@@ -31,15 +31,15 @@ export interface Highlight {
   signs?: Sign[];
 }
 
-export function selectPoint(ring: number, body: PointId): Selection {
+export function selectPoint(ring: number, body: PointId): Selected {
   return { kind: 'point', ring, body };
 }
 
-export function selectAspect(aspect: Aspect): Selection {
+export function selectAspect(aspect: Aspect): Selected {
   return { kind: 'aspect', key: aspectKey(aspect) };
 }
 
-export function selectionKey(selection: Selection | null): string {
+export function selectionKey(selection: Selected | null): string {
   return selection ? Object.values(selection).map(String).sort().join() : '';
 }
 
@@ -61,7 +61,7 @@ function pointsWhere(scene: Scene, holds: (position: Position) => boolean): Ring
 }
 
 /** Null when the selected thing is no longer in the scene, as an aspect that time has moved out of orb. */
-export function highlightOf(selection: Selection, scene: Scene): Highlight | null {
+export function highlightOf(selection: Selected, scene: Scene): Highlight | null {
   const { houses } = scene.inner;
   switch (selection.kind) {
     case 'point': {
@@ -82,7 +82,7 @@ export function highlightOf(selection: Selection, scene: Scene): Highlight | nul
     case 'house':
       return (
         houses && {
-          points: pointsWhere(scene, ({ longitude }) => houseOf(longitude, houses.cusps) === selection.house),
+          points: pointsWhere(scene, ({ longitude }) => houseAt(longitude, houses.cusps) === selection.house),
           houses: [selection.house],
         }
       );

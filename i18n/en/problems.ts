@@ -9,6 +9,7 @@ export const problems = {
   tooManyTags: 'A chart can have {{most}} tags.',
   dateEmpty: 'A date is needed.',
   dateUnreadable: 'This is not a day, month and year. Try 15 Jun 1990 or 1990-06-15.',
+  dateSerial: 'This may be a spreadsheet’s count of days. Write it as a date, such as 1990-06-15.',
   dateAmbiguous: 'This date could be day-first or month-first. Which is meant?',
   dateTwoDigitYear: 'The year needs all four digits.',
   dateNoSuchMonth: 'There is no month {{month}}.',

@@ -5,7 +5,7 @@ import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
-export const TEST_BIRTH = {
+const TEST_BIRTH = {
   Name: 'Test',
   Date: '1990-06-15',
   Time: '12:00:00',

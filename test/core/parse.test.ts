@@ -23,6 +23,8 @@ describe('dates', () => {
     'Friday, 15th of June 1990',
     '15-JUN-1990',
     '19900615',
+    '15061990',
+    '１９９０／６／１５',
     '1990/6/15',
     '15. Juni 1990',
     '15 de junio de 1990',
@@ -39,6 +41,7 @@ describe('dates', () => {
       '1990-13-01': /no month 13/,
       '15 Ju 1990': /not a day, month and year/,
       ' ': /date is needed/,
+      '33039': /spreadsheet/,
     }),
   )('%s is refused with its cause', (text, cause) =>
     expect(describeProblem(parseDate(text).problem)).toMatch(cause),

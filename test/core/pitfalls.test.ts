@@ -8,7 +8,7 @@ import { castMoment } from '@/core/chart/natal';
 import { BLANK_MOMENT } from '@/core/entry/momentDraft';
 import { withAnswer, withZoneText } from '@/core/entry/momentEdits';
 import { readMoment } from '@/core/entry/readMoment';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 import { castOptionsFor, DEFAULT_SETTINGS } from '@/core/records/settings';
 import { utOf } from '@/core/time/instant';
 import { layOutWheel } from '@/core/wheel/layout';
@@ -145,7 +145,7 @@ test('the Descendant is in house 7 in every quadrant system', () => {
   fc.assert(
     fc.property(anyUt, offThePoles, systems, (ut, place, houseSystem) => {
       const { ascendant, cusps } = castAt(ut, place, { houseSystem, points: [] }).houses;
-      expect(houseOf((ascendant + 180) % 360, cusps)).toBe(7);
+      expect(houseAt((ascendant + 180) % 360, cusps)).toBe(7);
     }),
   );
 });
@@ -178,7 +178,7 @@ test('crowded glyphs keep their order and their houses', () => {
     .sort((a, b) => a[1] - b[1]);
   expect(crowd.map(([name]) => name).join(' ')).toBe('mars saturn IC sun moon mercury venus jupiter chiron');
   for (const [body, longitude] of drawn)
-    expect([body, houseOf(longitude, inner.houses.cusps)]).toEqual([body, positionOf(inner, body).house]);
+    expect([body, houseAt(longitude, inner.houses.cusps)]).toEqual([body, positionOf(inner, body).house]);
   expect(faultsOf(layout)).toEqual([]);
 });
 

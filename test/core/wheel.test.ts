@@ -4,11 +4,11 @@ import { positionOf } from '@/core/chart/computedChart';
 import { ALL_POINTS, ANGLES, DEFAULT_BODIES } from '@/core/chart/points';
 import { groupBy } from '@/core/collections';
 import { HOUSE_SYSTEMS } from '@/core/houses/houses';
-import { houseArc, houseOf } from '@/core/houses/placement';
+import { houseArc, houseAt } from '@/core/houses/placement';
 import { cellAt, layOutGrid } from '@/core/wheel/grid';
-import { hitTest } from '@/core/wheel/hitTest';
 import { aspectEnds, layOutWheel } from '@/core/wheel/layout';
 import { spreadRound } from '@/core/wheel/spread';
+import { selectionAt } from '@/core/wheel/tapTargets';
 import { underPoint, UNZOOMED, zoomHolding } from '@/core/wheel/zoom';
 
 import { anyPlace, anyUt, degrees, fc } from '../support/arbitraries';
@@ -67,7 +67,7 @@ test('where every house has room, every body is drawn in its own', () => {
       );
       for (const [house, inside] of byHouse) {
         for (const { drawnDeg } of inside)
-          expect(houseOf((originDeg + drawnDeg) % 360, inner.houses.cusps)).toBe(house);
+          expect(houseAt((originDeg + drawnDeg) % 360, inner.houses.cusps)).toBe(house);
       }
     }),
     { numRuns: 1000 },
@@ -128,7 +128,7 @@ test('a crowd is centred on its true place, wherever on the circle it lies', () 
 
 test('a tap finds the body, house, sign or aspect under it', () => {
   const layout = layOutWheel(scene, PHONE);
-  const tap = (point) => hitTest(point, layout, scene, scene.aspects);
+  const tap = (point) => selectionAt(point, layout, scene, scene.aspects);
   for (const { body, marks } of layout.rings.flat())
     expect(tap(marks[0])).toEqual({ kind: 'point', ring: 0, body });
   layout.houseDrawing.numberMarks.forEach((mark, index) =>

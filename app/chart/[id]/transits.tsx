@@ -1,4 +1,4 @@
 import { withChart } from '@/components/shell/ChartGate';
-import { TransitsScreen } from '@/components/techniques/TransitsScreen';
+import { TransitWheelScreen } from '@/components/techniques/TransitWheelScreen';
 
-export default withChart(TransitsScreen);
+export default withChart(TransitWheelScreen);

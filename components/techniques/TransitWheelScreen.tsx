@@ -11,7 +11,7 @@ import { useCast, useScene } from '@/hooks/useCasting';
 import { useLinkedTime } from '@/hooks/useLinkedTime';
 import { useTimeAndPlace } from '@/hooks/useTimeAndPlace';
 
-export function TransitsScreen({ chart }: ChartScreenProps): ReactElement {
+export function TransitWheelScreen({ chart }: ChartScreenProps): ReactElement {
   const { t } = useTranslation();
   const { aspect } = useLocalSearchParams<{ aspect?: string }>();
   const [site, setSite] = useBirthSite(chart);

@@ -2,13 +2,13 @@
 import type { Aspect } from '@/core/aspects/aspects';
 import { signOf } from '@/core/chart/zodiac';
 import { sortedBy } from '@/core/collections';
-import { houseOf } from '@/core/houses/placement';
+import { houseAt } from '@/core/houses/placement';
 import { normalizeDeg } from '@/core/math/angles';
 
 import { angleOf, distanceToSegment } from './geometry';
 import { aspectEnds, type Scene, type WheelLayout } from './layout';
 import type { Point } from './marks';
-import { selectAspect, type Selection, selectPoint } from './selection';
+import { selectAspect, type Selected, selectPoint } from './selection';
 
 /** Half of a 44 pt target. */
 const REACH = 22;
@@ -20,7 +20,12 @@ function nearestWithinReach<Item>(items: Item[], distanceTo: (item: Item) => num
   )[0];
 }
 
-export function hitTest(point: Point, layout: WheelLayout, scene: Scene, drawn: Aspect[]): Selection | null {
+export function selectionAt(
+  point: Point,
+  layout: WheelLayout,
+  scene: Scene,
+  drawn: Aspect[],
+): Selected | null {
   const { metrics, houses, rings, originDeg } = layout;
   const radius = Math.hypot(point.x, point.y);
   const longitude = normalizeDeg(angleOf(point) + originDeg);
@@ -36,5 +41,5 @@ export function hitTest(point: Point, layout: WheelLayout, scene: Scene, drawn: 
     distanceToSegment(point, marks[0], marks[marks.length - 1]),
   );
   if (label) return selectPoint(label.ring, label.body);
-  return houses && { kind: 'house', house: houseOf(longitude, houses.cusps) };
+  return houses && { kind: 'house', house: houseAt(longitude, houses.cusps) };
 }
