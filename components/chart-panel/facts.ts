@@ -1,7 +1,7 @@
 /** What the information card says about each kind of selection. */
 import type { Aspect } from '@/core/aspects/aspects';
 import { ASPECT_ANGLES_DEG } from '@/core/aspects/orbs';
-import { positionOf } from '@/core/chart/computedChart';
+import { positionOf, withDeclination } from '@/core/chart/computedChart';
 import { isLocalPoint } from '@/core/chart/points';
 import { houseArc } from '@/core/houses/placement';
 import { separationDeg } from '@/core/math/angles';
@@ -35,7 +35,7 @@ type Words = Omit<Facts, 'highlight'>;
 
 function pointFacts(point: RingPoint, scene: NamedScene, aspects: Aspect[], withSeconds: boolean): Words {
   const chart = chartsOf(scene)[point.ring];
-  const position = positionOf(chart, point.body);
+  const position = withDeclination(positionOf(chart, point.body), chart);
   const figure = (name: 'latitude' | 'declination'): string =>
     t(`facts.${name}`, { value: formatSignedArc(position[name], withSeconds) });
   const speed = t(chart.isProgressed ? 'facts.yearlySpeed' : 'facts.speed', {

@@ -1,12 +1,11 @@
 /** The one type of chart that natal, transit, progressed, return and composite charts all are. */
 import type { Ayanamsa } from '@/core/ephemeris/ayanamsa';
-import { declinationDeg } from '@/core/ephemeris/ephemeris';
 import type { Orientation } from '@/core/ephemeris/orientation';
 import type { SkyPosition } from '@/core/ephemeris/position';
 import type { Houses } from '@/core/houses/houses';
 import { houseAt } from '@/core/houses/placement';
 import type { LocalSphere } from '@/core/houses/sphere';
-import { normalizeDeg } from '@/core/math/angles';
+import { asinDeg, cosDeg, normalizeDeg, sinDeg } from '@/core/math/angles';
 import type { Instant } from '@/core/time/instant';
 
 import { isLocalPoint, type PointId } from './points';
@@ -57,7 +56,6 @@ export function blankPosition(body: PointId): Position {
     body: 'sun',
     longitude: 0,
     latitude: 0,
-    declination: 0,
     speed: 0,
     retrograde: false,
     house: null,
@@ -77,11 +75,23 @@ export function completed(position: Position, { houses }: ChartFrame): Position 
 export function placeInChart(
   frame: ChartFrame,
   body: PointId,
-  { longitude, latitude, speed }: Omit<SkyPosition, 'declination'>,
+  { longitude, latitude, speed }: SkyPosition,
 ): Position {
-  const declination = declinationDeg(longitude + frame.ayanamsaDeg, latitude, frame.orientation);
-  return completed(
-    { ...blankPosition(body), longitude: normalizeDeg(longitude), latitude, declination, speed },
-    frame,
-  );
+  return completed({ ...blankPosition(body), longitude: normalizeDeg(longitude), latitude, speed }, frame);
+}
+
+export interface EquatorialPosition extends Position {
+  declination: number;
+}
+
+/** Few screens show a declination, so casting leaves it out. */
+export function withDeclination(
+  position: Position,
+  { ayanamsaDeg, orientation }: ChartFrame,
+): EquatorialPosition {
+  const { longitude, latitude } = position;
+  const sine =
+    sinDeg(latitude) * orientation.cosObliquity +
+    cosDeg(latitude) * sinDeg(longitude + ayanamsaDeg) * orientation.sinObliquity;
+  return { ...position, declination: asinDeg(sine) };
 }

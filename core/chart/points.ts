@@ -32,15 +32,8 @@ export function isAngle(id: PointId): id is Angle {
   return id === 'ascendant' || id === 'midheaven';
 }
 
-const IS_LOCAL: Partial<Record<PointId, true>> = {
-  ascendant: true,
-  midheaven: true,
-  vertex: true,
-  fortune: true,
-};
-
 export function isLocalPoint(id: PointId): id is LocalPoint {
-  return IS_LOCAL[id] === true;
+  return id === 'vertex' || id === 'fortune' || isAngle(id);
 }
 
 export function isNode(id: PointId): boolean {

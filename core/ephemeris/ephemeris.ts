@@ -1,5 +1,5 @@
 /** Apparent geocentric positions on the true ecliptic and equinox of date. docs/methods.md gives their errors. */
-import { DEG_PER_RAD, normalizeDeg, RAD_PER_DEG } from '@/core/math/angles';
+import { DEG_PER_RAD, normalizeDeg } from '@/core/math/angles';
 import { type Instant, instantOfUt } from '@/core/time/instant';
 
 import { AT_ORIGIN, type Earth, earthFrom, placeAsSeen } from './apparent';
@@ -9,8 +9,6 @@ import type { SkyPosition } from './position';
 import { openTable, type Series } from './table';
 import type { SeriesName } from './tableFormat';
 
-const { asin, sin, sqrt } = Math;
-
 export type EphemerisBody = Exclude<SeriesName, 'barycentre'> | 'sun' | 'meanNode' | 'meanLilith';
 
 const CHIRON_FROM_JD = instantOfUt({ date: '1650-01-01', time: '00:00:00' }).jdUt;
@@ -18,15 +16,6 @@ const CHIRON_UNTIL_JD = instantOfUt({ date: '2651-01-01', time: '00:00:00' }).jd
 
 export function hasChiron({ jdUt }: Instant): boolean {
   return jdUt >= CHIRON_FROM_JD && jdUt < CHIRON_UNTIL_JD;
-}
-
-/** The declination of a point given by its tropical longitude and its latitude. */
-export function declinationDeg(longitudeDeg: number, latitudeDeg: number, orientation: Orientation): number {
-  const sinLatitude = sin(latitudeDeg * RAD_PER_DEG);
-  const alongEcliptic = sqrt(1 - sinLatitude * sinLatitude) * sin(longitudeDeg * RAD_PER_DEG);
-  return (
-    DEG_PER_RAD * asin(sinLatitude * orientation.cosObliquity + alongEcliptic * orientation.sinObliquity)
-  );
 }
 
 /** Writes a body's longitude, latitude and speed on the mean equinox of date. */
@@ -76,11 +65,10 @@ export function openEphemeris(buffer: ArrayBuffer): Ephemeris {
         (knownEarth ??= earthFrom(barycentre.at(jdTt), moon.covers(jdTt) ? moon.at(jdTt) : AT_ORIGIN));
       return {
         orientation,
-        position(body, into = { longitude: 0, latitude: 0, declination: 0, speed: 0 }) {
+        position(body, into = { longitude: 0, latitude: 0, speed: 0 }) {
           placers[body](jdTt, into, earth);
           into.longitude = normalizeDeg(into.longitude + orientation.nutationDeg);
           into.speed += orientation.nutationDegPerDay;
-          into.declination = declinationDeg(into.longitude, into.latitude, orientation);
           return into;
         },
       };

@@ -2,6 +2,5 @@
 export interface SkyPosition {
   longitude: number;
   latitude: number;
-  declination: number;
   speed: number;
 }

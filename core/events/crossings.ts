@@ -71,7 +71,12 @@ function passedAt({ from, to }: Leg, longitude: number): number | null {
 }
 
 /** When a leg reaches a running longitude that it passes. The cubic through its ends gives the first guess. */
-export function timeOnLeg(track: Track, { from, to }: Leg, runningDeg: number): number {
+export function timeOnLeg(
+  track: Track,
+  { from, to }: Leg,
+  runningDeg: number,
+  lastStepDays: number = LAST_STEP_DAYS,
+): number {
   const days = to.jdUt - from.jdUt;
   const travel = to.runningDeg - from.runningDeg;
   const shortfall = from.runningDeg - runningDeg;
@@ -88,7 +93,7 @@ export function timeOnLeg(track: Track, { from, to }: Leg, runningDeg: number): 
   };
   const rises = travel > 0;
   const share = findRoot(alongCubic, { low: 0, high: 1, rises }, -shortfall / travel, 1e-4);
-  const tolerance = Math.min(LAST_STEP_DAYS, days / 1000);
+  const tolerance = Math.min(lastStepDays, days / 1000);
   return findRoot(alongTrack, { low: from.jdUt, high: to.jdUt, rises }, from.jdUt + share * days, tolerance);
 }
 

@@ -9,6 +9,8 @@ import { isRetrograde, type Leg, legsOf, timeOnLeg } from './crossings';
 import { bodyTrack, isWithin, type Mover, PACES, type Span, type Track, widened } from './track';
 
 const TIMELINE_ORB_DEG = 1;
+/** The orb's edges are shown only as dates, so a longer last step will do for them. */
+const EDGE_STEP_DAYS = 0.02;
 
 export interface TransitQuery {
   natal: readonly Pick<MovingPoint, 'body' | 'longitude'>[];
@@ -66,7 +68,7 @@ function legsPassing(runs: Leg[][], runningDeg: number): Leg[] {
 function timesInOrb(track: Track, runs: Leg[][], runningDeg: number, searched: Span): Span[] {
   const edges = Math.abs(runs[0][0].from.runningDeg - runningDeg) < TIMELINE_ORB_DEG ? [searched.fromJd] : [];
   for (const edgeDeg of [runningDeg - TIMELINE_ORB_DEG, runningDeg + TIMELINE_ORB_DEG]) {
-    for (const leg of legsPassing(runs, edgeDeg)) edges.push(timeOnLeg(track, leg, edgeDeg));
+    for (const leg of legsPassing(runs, edgeDeg)) edges.push(timeOnLeg(track, leg, edgeDeg, EDGE_STEP_DAYS));
   }
   edges.sort((a, b) => a - b);
   const stretches: Span[] = [];

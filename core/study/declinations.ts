@@ -1,18 +1,18 @@
 /** Parallels, and bodies beyond the Sun's greatest declination. */
-import type { ComputedChart, Position } from '@/core/chart/computedChart';
+import type { ComputedChart, EquatorialPosition } from '@/core/chart/computedChart';
 import { isNode } from '@/core/chart/points';
 import { sortedBy } from '@/core/collections';
 
 const PARALLEL_ORB_DEG = 1;
 
 export interface Parallel {
-  a: Position;
-  b: Position;
+  a: EquatorialPosition;
+  b: EquatorialPosition;
   kind: 'parallel' | 'contraparallel';
   orb: number;
 }
 
-export function parallelsOf(positions: Position[]): Parallel[] {
+export function parallelsOf(positions: EquatorialPosition[]): Parallel[] {
   const pairs = positions.flatMap((a, index) =>
     positions.slice(index + 1).map((b): Parallel => {
       const orb = Math.abs(Math.abs(a.declination) - Math.abs(b.declination));
@@ -26,6 +26,9 @@ export function parallelsOf(positions: Position[]): Parallel[] {
 }
 
 /** The Sun sets the bounds, so it is never out of them. */
-export function isOutOfBounds({ body, declination }: Position, { orientation }: ComputedChart): boolean {
+export function isOutOfBounds(
+  { body, declination }: EquatorialPosition,
+  { orientation }: ComputedChart,
+): boolean {
   return body !== 'sun' && Math.abs(declination) > orientation.obliquityDeg;
 }

@@ -93,12 +93,12 @@ export function textCell(text: string, size: number, tone: Tone): Cell {
 export function placed({ marks }: Cell, at: Point, turnDeg: number = 0): Mark[] {
   const cos = cosDeg(turnDeg);
   const sin = sinDeg(turnDeg);
-  return marks.map((mark) => ({
-    ...mark,
-    x: at.x + mark.x * cos - mark.y * sin,
-    y: at.y + mark.x * sin + mark.y * cos,
-    turnDeg,
-  }));
+  // A spread here would take a third of the time of a wheel's layout.
+  return marks.map(({ kind, content, path, hull, size, tone, width, height, x: along, y: down }) => {
+    const x = at.x + along * cos - down * sin;
+    const y = at.y + along * sin + down * cos;
+    return { kind, content, path, hull, size, tone, width, height, x, y, turnDeg };
+  });
 }
 
 function lined(cells: Cell[], gap: number, along: keyof Box): Cell {
@@ -109,8 +109,9 @@ function lined(cells: Cell[], gap: number, along: keyof Box): Cell {
     start += cell[along] + gap;
     return placed(cell, along === 'width' ? { x: centre, y: 0 } : { x: 0, y: centre });
   });
-  const largest = (side: keyof Box): number => Math.max(...cells.map((cell) => cell[side]));
-  return { width: largest('width'), height: largest('height'), [along]: length, marks };
+  const extent = (side: keyof Box): number =>
+    side === along ? length : Math.max(...cells.map((cell) => cell[side]));
+  return { width: extent('width'), height: extent('height'), marks };
 }
 
 export function row(cells: Cell[], gap: number): Cell {

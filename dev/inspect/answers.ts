@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import { MAJOR_ASPECTS } from '@/core/aspects/orbs';
 import { castChart } from '@/core/chart/cast';
+import { withDeclination } from '@/core/chart/computedChart';
 import { ALL_POINTS, PLANETS } from '@/core/chart/points';
 import { sortedBy } from '@/core/collections';
 import { ayanamsaDeg, AYANAMSAS } from '@/core/ephemeris/ayanamsa';
@@ -92,7 +93,8 @@ async function previewImport(path: string, dateOrder: DateOrder | undefined): Pr
 
 export const ANSWERS = {
   sky: request({ ut: instant }, ({ ut }) => {
-    const { positions } = castChart(ephemeris, ut, null, { ...DEFAULTS, points: ALL_POINTS });
+    const sky = castChart(ephemeris, ut, null, { ...DEFAULTS, points: ALL_POINTS });
+    const positions = sky.positions.map((position) => withDeclination(position, sky));
     return Object.fromEntries(positions.map(({ body, house: _house, ...figures }) => [body, figures]));
   }),
   houses: request(

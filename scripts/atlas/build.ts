@@ -16,11 +16,11 @@ function isRealName(name: string): boolean {
   return name === 'NYC' || !/^[ -~]*$/.test(name) || !(/^[a-z]/.test(name) || name === name.toUpperCase());
 }
 
-function keyRows(place: SourcePlace, rank: number): SqlValue[][] {
+function keyRows(place: SourcePlace, rank: number, regionId: SqlValue): SqlValue[][] {
   const own = [place.name, place.asciiName].map(placeKey);
   return unique([...own, ...place.alternateNames.filter(isRealName).map(placeKey)])
     .filter((key) => key !== '' && key !== place.asciiName.toLowerCase())
-    .map((key) => [key, rank, Number(own.includes(key))]);
+    .map((key) => [key, rank, Number(own.includes(key)), regionId]);
 }
 
 function insert(database: Database, table: string, rows: SqlValue[][]): void {
@@ -33,6 +33,7 @@ function fill(database: Database): void {
   const places = readPlaces().map((place) => ({ ...place, ...locate(place) }));
   const regions = uniqueBy(places, ({ region }) => region.terms).map(({ region }) => region);
   const regionIds = new Map(regions.map(({ terms }, id) => [terms, id]));
+  const placeRegions = places.map(({ region }) => regionIds.get(region.terms) ?? null);
   const zones = unique(places.map((place) => place.timezoneId));
   const namesakes = groupBy(places, (place) => place.name + place.region.terms);
 
@@ -40,7 +41,7 @@ function fill(database: Database): void {
     index + 1,
     place.id,
     place.population,
-    regionIds.get(place.region.terms) ?? null,
+    placeRegions[index],
     zones.indexOf(place.timezoneId),
     Math.round(place.latitude * 1e5),
     Math.round(place.longitude * 1e5),
@@ -58,7 +59,7 @@ function fill(database: Database): void {
     ]),
     zone: zones.map((timezoneId, id) => [id, timezoneId]),
     place: placeRows,
-    searchKey: places.flatMap((place, index) => keyRows(place, index + 1)),
+    searchKey: places.flatMap((place, index) => keyRows(place, index + 1, placeRegions[index])),
   };
   for (const [table, rows] of Object.entries(tables)) insert(database, table, rows);
   console.log(

@@ -22,13 +22,15 @@ CREATE TABLE place (
   county TEXT
 );
 
-CREATE INDEX placeByAsciiName ON place (asciiName);
+-- Both indexes carry the region, so that a search can be narrowed without reading the places either.
+CREATE INDEX placeByAsciiName ON place (asciiName, regionId);
 
 -- Folded own names that asciiName does not already give, and folded alternate names.
 CREATE TABLE searchKey (
   key TEXT NOT NULL,
   rank INTEGER NOT NULL REFERENCES place,
   own INTEGER NOT NULL,
+  regionId INTEGER NOT NULL,
   PRIMARY KEY (own, key, rank)
 ) WITHOUT ROWID;
 

@@ -53,7 +53,7 @@ export async function wholeMatches(sql: SqlConnection, keys: string[]): Promise<
     [...MATCH_COLUMNS, 'value'],
     `SELECT value, rank, population, regionId, 1 AS own FROM json_each(?1) CROSS JOIN place ON asciiName = value
      UNION ALL
-     SELECT value, rank, population, regionId, own FROM json_each(?1)
+     SELECT value, rank, population, place.regionId, own FROM json_each(?1)
        CROSS JOIN searchKey ON own IN (0, 1) AND searchKey.key = value CROSS JOIN place USING (rank)`,
     [JSON.stringify(keys)],
   );
@@ -74,10 +74,9 @@ export async function prefixMatches(
   const largest = (own: number, source: string, column: string): string =>
     `SELECT * FROM (SELECT DISTINCT rank, ${own} AS own FROM ${source} AND ${column} >= ?1 AND ${column} < ?2 ${inRegions}
        ORDER BY +rank LIMIT ${MAX_RESULTS})`;
-  const keys = regions ? 'searchKey CROSS JOIN place USING (rank)' : 'searchKey';
   const parts = [
     largest(1, 'place WHERE true', 'asciiName'),
-    ...[0, 1].map((own) => largest(own, `${keys} WHERE searchKey.own = ${own}`, 'searchKey.key')),
+    ...[0, 1].map((own) => largest(own, `searchKey WHERE searchKey.own = ${own}`, 'key')),
   ];
   const rows = await rowsOf<MatchRow>(
     sql,

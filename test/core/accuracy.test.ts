@@ -1,5 +1,6 @@
 /** Every reference row against its tolerance. The worst errors that it prints are those in docs/methods.md. */
 import { castChart } from '@/core/chart/cast';
+import { withDeclination } from '@/core/chart/computedChart';
 import { groupBy } from '@/core/collections';
 import { ayanamsaDeg, AYANAMSAS } from '@/core/ephemeris/ayanamsa';
 import { greenwichSiderealDeg, orientationAt } from '@/core/ephemeris/orientation';
@@ -24,8 +25,10 @@ const isModern = ({ ut }) => ut.getUTCFullYear() >= 1850 && ut.getUTCFullYear() 
 describe('positions', () => {
   const byBody = groupBy(referenceRows('positions'), (row) => row.body);
   const sunAt = new Map(byBody.get('sun').map((row) => [row.ut.getTime(), row.longitude]));
-  const error = (quantity) => (row) =>
-    arcsecondsApart(ephemeris.at(at(row.ut)).position(row.body)[quantity], row[quantity]);
+  const error = (quantity) => (row) => {
+    const chart = castChart(ephemeris, at(row.ut), null, { ayanamsa: null, points: [row.body] });
+    return arcsecondsApart(withDeclination(chart.positions[0], chart)[quantity], row[quantity]);
+  };
 
   test.each([...byBody.keys()])('%s', (body) => {
     const worstOfThree = (row) =>

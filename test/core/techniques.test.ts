@@ -80,7 +80,7 @@ test('no figure is NaN at the poles or on the equator', () => {
         const { houses, positions } = castAt(ut, { latitude, longitude: 0 }, { ...options, houseSystem });
         const figures = [
           ...houses.cusps,
-          ...positions.flatMap((one) => [one.longitude, one.speed, one.declination, one.house]),
+          ...positions.flatMap((one) => [one.longitude, one.speed, one.latitude, one.house]),
         ];
         expect(figures.filter((figure) => !Number.isFinite(figure))).toEqual([]);
       },
