@@ -105,7 +105,9 @@ export function MonthCalendar({
         {listed.length === 0 && <Copy tone="muted">{t('month.quietDay')}</Copy>}
         {listed.map(({ event, date, time, text }) => (
           <Row key={event.jdUt} gap="md" accessible>
-            <EventMark event={event} size={20} />
+            <View style={styles.listMark}>
+              <EventMark event={event} size={20} />
+            </View>
             <Column gap="none" grow>
               <Copy>{text}</Copy>
               <Copy variant="caption" tone="muted">{`${formatDay(date)}, ${time.slice(0, 5)}`}</Copy>
@@ -133,5 +135,6 @@ const styles = StyleSheet.create({
   },
   today: { borderColor: colors.accentEdge },
   chosen: { backgroundColor: colors.accentWash },
+  listMark: { minWidth: space.xxl },
   marks: { justifyContent: 'center' },
 });

@@ -30,6 +30,8 @@ export interface Atlas {
 interface OpenAtlas {
   sql: SqlConnection;
   regions: Region[];
+  /** Shared by all the batches of an import. */
+  narrowFinished(qualifiers: string[]): Narrowed;
 }
 
 interface Candidates {
@@ -39,13 +41,13 @@ interface Candidates {
 
 /** `isTyping` lets the end of a name, or of a region, still be missing. */
 async function find(
-  { sql, regions }: OpenAtlas,
+  { sql, regions, narrowFinished }: OpenAtlas,
   queries: string[],
   isTyping: boolean,
 ): Promise<PlaceMatches[]> {
   const readings = queries.map(readingsOf);
   const wholes = await wholeMatches(sql, unique(readings.flat().map(({ name }) => placeKey(name))));
-  const narrow = narrowing(regions, isTyping);
+  const narrow = isTyping ? narrowing(regions, true) : narrowFinished;
 
   const candidatesOf = async ({ name, qualifiers, marked }: Reading): Promise<Candidates> => {
     let matches: Match[] = wholes.get(placeKey(name)) ?? [];
@@ -84,7 +86,8 @@ export function sqliteAtlas(connect: () => Promise<SqlConnection>): Atlas {
   const open = once(async (): Promise<OpenAtlas> => {
     const sql = await connect();
     await sql.execAsync('PRAGMA query_only = true');
-    return { sql, regions: await allRegions(sql) };
+    const regions = await allRegions(sql);
+    return { sql, regions, narrowFinished: narrowing(regions, false) };
   });
   return {
     async search(query) {
