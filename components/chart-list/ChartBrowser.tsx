@@ -24,6 +24,8 @@ import type { ChartFilter } from '@/services/library/charts';
 /** In screens' heights. The first page is short, and must not ask for the second before the user scrolls. */
 const LOAD_AHEAD = { firstPage: 1.2, later: 12 };
 const FIRST_PAGE_AT_MOST = 50;
+/** In points. Each keystroke replaces every row, so few are drawn beyond the screen. */
+const DRAW_AHEAD_WHILE_SEARCHING = 100;
 
 interface Props {
   card(chart: Chart): ReactElement;
@@ -85,6 +87,7 @@ export function ChartBrowser({ card, footer, children }: Props): ReactElement {
                 items={records}
                 card={card}
                 topKey={[search, tag, chartOrder].join()}
+                drawDistance={search ? DRAW_AHEAD_WHILE_SEARCHING : undefined}
                 onEndReached={pages.loadMore}
                 onEndReachedThreshold={
                   records.length > FIRST_PAGE_AT_MOST ? LOAD_AHEAD.later : LOAD_AHEAD.firstPage

@@ -31,7 +31,10 @@ export function LongList<Item>({ topKey, ...props }: Props<Item>): ReactElement 
   );
 }
 
-interface CardListProps<Item> extends Pick<Props<Item>, 'topKey' | 'onEndReached' | 'onEndReachedThreshold'> {
+interface CardListProps<Item> extends Pick<
+  Props<Item>,
+  'topKey' | 'drawDistance' | 'onEndReached' | 'onEndReachedThreshold'
+> {
   items: Item[];
   card(item: Item): ReactElement;
 }
