@@ -68,11 +68,15 @@ export function useTags(): string[] {
   return useQuery({ queryKey: [LIBRARY_KEY, 'tags'], queryFn: charts.tags }).data ?? [];
 }
 
-export function usePlaces(search: string = ''): UseQueryResult<Found<PersonalPlace>> {
+export function usePlaces(
+  search: string = '',
+  enabled: boolean = true,
+): UseQueryResult<Found<PersonalPlace>> {
   const { places } = useLibrary();
   return useQuery({
     queryKey: [LIBRARY_KEY, 'places', search],
     queryFn: () => places.list(search),
+    enabled,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

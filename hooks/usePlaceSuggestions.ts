@@ -20,7 +20,7 @@ interface Suggestion {
 export function usePlaceSuggestions(typed: string | null): { suggestions: Suggestion[]; isCurrent: boolean } {
   const query = typed ?? '';
   const atlas = useAtlasSearch(query, typed !== null);
-  const personal = usePlaces(query);
+  const personal = usePlaces(query, isSearchable(query));
   const all: Suggestion[] = [
     ...(personal.data?.records ?? []).slice(0, MOST.personal).map((own) => ({
       id: own.id,
