@@ -49,6 +49,11 @@ export function listOf(items: string[]): string {
     : t('common.list', { most: items.slice(0, -1).join(', '), last: items[items.length - 1] });
 }
 
+/** That what the user asked for was not done, and why. */
+export function describeFailure(error: unknown): string {
+  return t('common.failed', { reason: describeError(error) });
+}
+
 /** Parts of one line, with those that are missing left out. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -114,8 +119,11 @@ export function formatCoordinate(degrees: number, axis: Axis, withSeconds: boole
   return formatArc(degrees, withSeconds) + t(`compass.${hemisphereOf(degrees, axis)}`);
 }
 
-export function formatCoordinates({ latitude, longitude }: Coordinates): string {
-  return `${formatCoordinate(latitude, 'latitude')} ${formatCoordinate(longitude, 'longitude')}`;
+export function formatCoordinates(
+  { latitude, longitude }: Coordinates,
+  withSeconds: boolean = false,
+): string {
+  return `${formatCoordinate(latitude, 'latitude', withSeconds)} ${formatCoordinate(longitude, 'longitude', withSeconds)}`;
 }
 
 export function placeLabel(place: Coordinates & { placeName: string }): string {

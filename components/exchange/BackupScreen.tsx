@@ -12,7 +12,7 @@ import { readSettings, type Settings } from '@/core/records/settings';
 import { fromClockSeconds } from '@/core/time/calendar';
 import { useLibraryWrites } from '@/hooks/useLibraryWrites';
 import { useTask } from '@/hooks/useTask';
-import { describeError, describeProblem } from '@/i18n/format';
+import { describeError, describeFailure, describeProblem } from '@/i18n/format';
 
 function MakeBackup(): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ function MakeBackup(): ReactElement {
       <Copy tone="muted">{t('backup.makeText')}</Copy>
       <PillButton icon="share" label={t('backup.makeButton')} busy={task.isRunning} onPress={task.run} />
       {task.result && <Notice {...task.result} />}
-      {task.error && <Notice kind="error" text={t('common.failed', { reason: describeError(task.error) })} />}
+      {task.error && <Notice kind="error" text={describeFailure(task.error)} />}
     </Panel>
   );
 }

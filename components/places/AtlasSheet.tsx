@@ -22,7 +22,7 @@ import { usePlaces } from '@/hooks/useLibraryQueries';
 import { useLibraryWrites } from '@/hooks/useLibraryWrites';
 import { useTask } from '@/hooks/useTask';
 import { useZones } from '@/hooks/useZones';
-import { describeError } from '@/i18n/format';
+import { describeFailure } from '@/i18n/format';
 
 import { AtlasRow } from './AtlasRow';
 
@@ -81,9 +81,7 @@ export function AtlasSheet({
     <Sheet tall title={t('atlas.title')} onClose={onClose}>
       <Column style={listGutters}>
         <SearchField autoFocus label={t('atlas.search')} value={query} onChangeText={setQuery} />
-        {star.error && (
-          <Notice kind="error" text={t('common.failed', { reason: describeError(star.error) })} />
-        )}
+        {star.error && <Notice kind="error" text={describeFailure(star.error)} />}
       </Column>
       <Loaded query={search}>
         {(places) =>

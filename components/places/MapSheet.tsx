@@ -21,7 +21,7 @@ import { formatDecimal } from '@/core/text/figures';
 import { GREENWICH } from '@/core/zones/site';
 import { usePointNaming } from '@/hooks/useAtlas';
 import { useTask } from '@/hooks/useTask';
-import { describeError, formatCoordinates } from '@/i18n/format';
+import { describeFailure, formatCoordinates } from '@/i18n/format';
 import { colors, radii, space } from '@/theme';
 
 import type { PlacePickerProps } from './AtlasSheet';
@@ -85,9 +85,7 @@ export function MapSheet({
                 />
               }
             />
-            {task.error && (
-              <Notice kind="error" text={t('common.failed', { reason: describeError(task.error) })} />
-            )}
+            {task.error && <Notice kind="error" text={describeFailure(task.error)} />}
             <PillButton label={t('map.confirm')} onPress={confirm} />
             <PillButton
               kind="secondary"

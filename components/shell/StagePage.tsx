@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { wheelSizeWithin } from '@/core/wheel/layout';
+import { SCREEN_MARGIN, wheelSizeWithin } from '@/core/wheel/layout';
 
 import { Header, type HeaderProps } from './Header';
 import { PageFrame } from './Page';
@@ -29,7 +29,7 @@ export function StagePage({ header, stage, children }: Props): ReactElement {
   const size = isLandscape
     ? wheelSizeWithin(STAGE_SHARE * width, height)
     : wheelSizeWithin(width, STAGE_SHARE * height);
-  const stageWidth = size + 4;
+  const stageWidth = size + 2 * SCREEN_MARGIN;
 
   return (
     <PageFrame>

@@ -9,7 +9,7 @@ import { isAngle, type PointId } from '@/core/chart/points';
 import type { Moment } from '@/core/records/chart';
 import type { Section, Step } from '@/core/study/steps';
 import { stepFigure, stepLabel } from '@/i18n/describeStep';
-import { describeClock, describeWhen, dotted, formatCoordinate, pointName } from '@/i18n/format';
+import { describeClock, describeWhen, dotted, formatCoordinates, pointName } from '@/i18n/format';
 import { space } from '@/theme';
 
 export const WORKSHEET_TERMS: Term[] = [
@@ -96,12 +96,7 @@ export function Worksheet({ birth, steps, renderStep, children }: Props): ReactE
           <Column gap="none">
             <Copy variant="heading">{describeWhen(birth)}</Copy>
             <Copy tone="muted">{t('clock.zone', { clock: describeClock(birth, birth.longitude) })}</Copy>
-            <Copy tone="muted">
-              {dotted(
-                birth.placeName,
-                `${formatCoordinate(birth.latitude, 'latitude', true)} ${formatCoordinate(birth.longitude, 'longitude', true)}`,
-              )}
-            </Copy>
+            <Copy tone="muted">{dotted(birth.placeName, formatCoordinates(birth, true))}</Copy>
           </Column>
           {!birth.timeKnown && <Notice text={t('unknownTime.noon')} />}
           {children}

@@ -1,7 +1,7 @@
 /** The points that depend on the place: the angles, the Vertex and the Part of Fortune. */
 import type { Sky } from '@/core/ephemeris/ephemeris';
 import { computeHouses } from '@/core/houses/houses';
-import { eclipticAltitudeDeg } from '@/core/houses/sphere';
+import { isAboveHorizon } from '@/core/houses/sphere';
 import { signedArcDeg } from '@/core/math/angles';
 
 import { type ChartFrame, placeInChart, type Position } from './computedChart';
@@ -27,7 +27,7 @@ export function localPoint(point: LocalPoint, sky: Sky, frame: ChartFrame): Posi
   if (point === 'fortune') {
     const sun = sky.position('sun');
     const moon = sky.position('moon');
-    const bySect = eclipticAltitudeDeg(sphere, sun.longitude) >= 0 ? 1 : -1;
+    const bySect = isAboveHorizon(sphere, sun.longitude) ? 1 : -1;
     longitude += bySect * (moon.longitude - sun.longitude);
     speed += bySect * (moon.speed - sun.speed);
   }

@@ -60,3 +60,8 @@ export function eclipticAltitudeDeg(sphere: LocalSphere, tropicalDeg: number): n
       cosDeg(latitudeDeg) * cosDeg(declination) * cosDeg(hourAngleDeg),
   );
 }
+
+/** The one rule behind sect, the Part of Fortune's reversal and the hemispheres. */
+export function isAboveHorizon(sphere: LocalSphere, tropicalDeg: number): boolean {
+  return eclipticAltitudeDeg(sphere, tropicalDeg) >= 0;
+}

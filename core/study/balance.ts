@@ -11,7 +11,7 @@ import {
   signOf,
 } from '@/core/chart/zodiac';
 import { isOneOf } from '@/core/collections';
-import { eclipticAltitudeDeg } from '@/core/houses/sphere';
+import { eclipticAltitudeDeg, isAboveHorizon } from '@/core/houses/sphere';
 import { signedArcDeg } from '@/core/math/angles';
 
 import type { Sect } from './dignities';
@@ -52,7 +52,7 @@ export function talliesOf(chart: ComputedChart): Tally[] {
 
   const eastward = Math.sign(signedArcDeg(houses.midheaven, houses.ascendant));
   const byHemisphere = tally('hemisphere', (longitude) => [
-    eclipticAltitudeDeg(sphere, longitude + chart.ayanamsaDeg) >= 0 ? 'above' : 'below',
+    isAboveHorizon(sphere, longitude + chart.ayanamsaDeg) ? 'above' : 'below',
     eastward * signedArcDeg(houses.midheaven, longitude) >= 0 ? 'east' : 'west',
   ]);
   return [...bySign, byHemisphere];
@@ -61,9 +61,9 @@ export function talliesOf(chart: ComputedChart): Tally[] {
 /** Null when the time is unknown. */
 export function sectOf(chart: ComputedChart): { sect: Sect; sunAltitudeDeg: number } | null {
   if (!chart.sphere) return null;
-  const sunAltitudeDeg = eclipticAltitudeDeg(
-    chart.sphere,
-    positionOf(chart, 'sun').longitude + chart.ayanamsaDeg,
-  );
-  return { sect: sunAltitudeDeg >= 0 ? 'day' : 'night', sunAltitudeDeg };
+  const sunDeg = positionOf(chart, 'sun').longitude + chart.ayanamsaDeg;
+  return {
+    sect: isAboveHorizon(chart.sphere, sunDeg) ? 'day' : 'night',
+    sunAltitudeDeg: eclipticAltitudeDeg(chart.sphere, sunDeg),
+  };
 }

@@ -31,7 +31,7 @@ export function chartsOf({ inner, outer }: Omit<Scene, 'aspects'>): ComputedChar
 }
 
 /** What the wheel leaves free on each side of a screen. */
-const SCREEN_MARGIN = 2;
+export const SCREEN_MARGIN = 2;
 
 export function wheelSizeWithin(width: number, height: number): number {
   return Math.floor(Math.min(width, height)) - 2 * SCREEN_MARGIN;

@@ -1,4 +1,4 @@
-import { dateOrderOf, decodeText, readChartFile } from '@/core/exchange/chartFile';
+import { dateOrderOf, readChartBytes, readChartFile } from '@/core/exchange/chartFile';
 import { atlas, zones } from '@/dev/node/bundledData';
 import { planImport } from '@/services/importPlan';
 
@@ -6,9 +6,8 @@ import { utOfRecord } from './charts';
 
 /** The preview of a text, or of a file's bytes, as the import screen would make it. */
 export function previewOf(input, sources = {}, job = undefined) {
-  const { value: file, problem } = readChartFile(
-    typeof input === 'string' ? input : decodeText(new Uint8Array(input)),
-  );
+  const { value: file, problem } =
+    typeof input === 'string' ? readChartFile(input) : readChartBytes(new Uint8Array(input));
   expect(problem).toBeUndefined();
   return planImport(
     file,
